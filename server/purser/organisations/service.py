@@ -1,0 +1,93 @@
+"""Creates organisations and edits their settings, locations and cost centres."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Session
+
+from purser.core.branding import Brand
+from purser.core.clock import get_current_time
+from purser.organisations.context import TenantContext, WriteContext, lock_organisation
+from purser.organisations.master_data import create_master_record, update_master_record
+from purser.organisations.memberships import get_or_create_user
+from purser.organisations.models import (
+    STAFF_ROLES,
+    CostCentre,
+    EditConflict,
+    Location,
+    Membership,
+    Organisation,
+    SyncState,
+)
+from purser.organisations.records import delete_record, find_record, get_record
+from purser.organisations.schemas import CostCentreEdit, LocationEdit, NewOrganisation, OrganisationEdit
+
+
+def create_organisation(session: Session, settings: NewOrganisation) -> TenantContext:
+    """Create an organisation with one location, one cost centre and an admin who holds every staff role."""
+    org_id = uuid4()
+    now = get_current_time()
+    columns = settings.get_field_values(
+        exclude=("location_name", "cost_centre_name", "admin_email", "admin_name")
+    )
+    session.add(Organisation(id=org_id, org_id=org_id, sync_version=1, updated_at=now, **columns))
+    session.flush()
+    session.add(SyncState(org_id=org_id, version=0))
+    session.flush()
+
+    context = lock_organisation(session, org_id)
+    admin = get_or_create_user(context, settings.admin_email, settings.admin_name)
+    context.stamp(
+        Location(name=settings.location_name, type="store", address="", active=True, updated_at=now)
+    )
+    context.stamp(CostCentre(name=settings.cost_centre_name, active=True, updated_at=now))
+    context.stamp(
+        Membership(
+            user=admin,
+            display_name=settings.admin_name,
+            roles=list(STAFF_ROLES),
+            location_ids=[],
+            active=True,
+            updated_at=now,
+        )
+    )
+    return context
+
+
+def build_brand(context: TenantContext) -> Brand:
+    return Brand(name=context.organisation.name, color=context.organisation.brand_color)
+
+
+def update_organisation(context: WriteContext, org_id: UUID, edit: OrganisationEdit) -> Organisation:
+    context.require_role("admin")
+    organisation = get_record(context, Organisation, org_id)
+    update_master_record(context, organisation, edit)
+    return organisation
+
+
+def create_location(context: WriteContext, location_id: UUID, edit: LocationEdit) -> Location:
+    return create_master_record(context, Location, location_id, edit)
+
+
+def update_location(context: WriteContext, location_id: UUID, edit: LocationEdit) -> Location:
+    context.require_role("admin")
+    location = get_record(context, Location, location_id)
+    update_master_record(context, location, edit)
+    return location
+
+
+def create_cost_centre(context: WriteContext, cost_centre_id: UUID, edit: CostCentreEdit) -> CostCentre:
+    return create_master_record(context, CostCentre, cost_centre_id, edit)
+
+
+def update_cost_centre(context: WriteContext, cost_centre_id: UUID, edit: CostCentreEdit) -> CostCentre:
+    context.require_role("admin")
+    cost_centre = get_record(context, CostCentre, cost_centre_id)
+    update_master_record(context, cost_centre, edit)
+    return cost_centre
+
+
+def delete_edit_conflict(context: WriteContext, conflict_id: UUID) -> None:
+    context.require_role("admin")
+    # Two admins may dismiss the same conflict.
+    if conflict := find_record(context, EditConflict, conflict_id):
+        delete_record(context, conflict)
