@@ -1,0 +1,51 @@
+"""The `purser` operator command."""
+
+import json
+import sys
+
+import alembic.command
+import alembic.config
+import sqlalchemy.exc
+import typer
+from pydantic import ValidationError
+
+from purser.core.errors import DomainError, describe_validation_errors
+from purser.organisations import commands as organisation_commands
+from purser.price_lists import commands as price_list_commands
+
+app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.add_typer(organisation_commands.app)
+app.add_typer(price_list_commands.app)
+
+
+def create_alembic_config() -> alembic.config.Config:
+    config = alembic.config.Config()
+    config.set_main_option("script_location", "purser:migrations")
+    return config
+
+
+@app.command()
+def migrate() -> None:
+    """Bring the database at DATABASE_URL to the current schema."""
+    alembic.command.upgrade(create_alembic_config(), "head")
+
+
+@app.command()
+def print_openapi() -> None:
+    """Print the API's OpenAPI document."""
+    # Imported here because building the routes would double the start-up time of every other command.
+    from purser.main import build_openapi_document
+
+    typer.echo(json.dumps(build_openapi_document(), indent=2))
+
+
+def run_cli() -> None:
+    """Run `app`, and report expected failures without a traceback."""
+    try:
+        app()
+    except DomainError as error:
+        sys.exit(f"Error: {error}")
+    except ValidationError as error:
+        sys.exit(f"Error: invalid environment settings: {describe_validation_errors(error.errors())}")
+    except sqlalchemy.exc.OperationalError as error:
+        sys.exit(f"Error: the database at DATABASE_URL is unavailable: {error.orig}")

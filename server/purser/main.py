@@ -1,0 +1,79 @@
+"""The HTTP application. Serve it with `uvicorn --factory purser.main:create_app`."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+from typing import Any
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+
+from purser.auth.router import router as auth_router
+from purser.catalogue.router import router as catalogue_router
+from purser.core.error_handlers import register_error_handlers
+from purser.core.errors import Problem, list_error_codes
+from purser.core.settings import get_settings
+from purser.orders.router import router as orders_router
+from purser.organisations.router import router as organisations_router
+from purser.reports.router import router as reports_router
+from purser.sync.files import router as files_router
+from purser.sync.live import VersionHub
+from purser.sync.rest import router as rest_router
+from purser.sync.router import router as sync_router
+
+MAX_REQUEST_BYTES = 8 * 1024 * 1024
+GZIP_LEVEL = 3
+
+ROUTERS = [
+    auth_router,
+    organisations_router,
+    catalogue_router,
+    orders_router,
+    reports_router,
+    sync_router,
+    files_router,
+    rest_router,
+]
+
+
+@asynccontextmanager
+async def run_version_hub(_app: FastAPI) -> AsyncIterator[dict[str, Any]]:
+    hub = VersionHub()
+    task = asyncio.create_task(hub.run())
+    yield {"version_hub": hub}
+    task.cancel()
+
+
+def create_api() -> FastAPI:
+    """The routes and their schema, without anything that needs settings."""
+    app = FastAPI(
+        title="Purser",
+        version=version("purser"),
+        lifespan=run_version_hub,
+        max_body_size=MAX_REQUEST_BYTES,
+        # The interactive pages load scripts from a third party's host.
+        docs=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": Problem, "description": "An error, as application/problem+json."}},
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def build_openapi_document() -> dict[str, Any]:
+    document = create_api().openapi()
+    document["components"]["schemas"]["Problem"]["properties"]["code"]["enum"] = list_error_codes()
+    return document
+
+
+def create_app() -> FastAPI:
+    app = create_api()
+    app.add_middleware(GZipMiddleware, minimum_size=2000, compresslevel=GZIP_LEVEL)
+    app.add_middleware(
+        CORSMiddleware, allow_origins=get_settings().cors_origins, allow_methods=["*"], allow_headers=["*"]
+    )
+    return app

@@ -1,0 +1,14 @@
+import io
+
+import alembic.command
+
+from purser.cli import create_alembic_config
+
+
+def test_migrations_match_the_models(environment):
+    config = create_alembic_config()
+    config.stdout = io.StringIO()
+
+    alembic.command.check(config)
+
+    assert config.stdout.getvalue() == "No new upgrade operations detected.\n"
