@@ -23,6 +23,7 @@ class ArchiveQuery(PageQuery):
     supplier_id: UUID | None = None
     delivered_from: CalendarDate | None = None
     delivered_to: CalendarDate | None = None
+    closed_before: AwareDatetime | None = None
 
 
 def search_archive(context: MemberContext, query: ArchiveQuery) -> Page[OrderDocument]:
@@ -41,6 +42,8 @@ def search_archive(context: MemberContext, query: ArchiveQuery) -> Page[OrderDoc
         statement = statement.where(Order.delivery_date >= query.delivered_from)
     if query.delivered_to:
         statement = statement.where(Order.delivery_date <= query.delivered_to)
+    if query.closed_before:
+        statement = statement.where(Order.closed_at < query.closed_before)
     if query.cursor:
         statement = statement.where(tuple_(Order.closed_at, Order.id) < decode_cursor(SORT_KEY, query.cursor))
 

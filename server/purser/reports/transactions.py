@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, func, literal, select, tuple_, union_all
+from sqlalchemy import Select, case, func, literal, select, tuple_, union_all
 
 from purser.core.money import get_decimal_places, round_money
 from purser.core.pagination import decode_cursor, encode_cursor
@@ -28,7 +28,10 @@ def select_order_transactions(context: MemberContext, filters: schemas.ReportFil
         Order.delivery_date.label("date"),
         Order.number,
         Order.supplier_name.label("title"),
-        Order.status,
+        # A closed remainder keeps its stored status, which would read as still open.
+        case(((Order.status == "sent") & Order.closed_at.is_not(None), "closed"), else_=Order.status).label(
+            "status"
+        ),
         Order.cost_centre_id,
         Order.location_id,
     ).where(

@@ -1,0 +1,48 @@
+import { createStorageArea } from './storage';
+import { groupBy, sortBy } from '../../utils/collections';
+
+export const QUEUE_FORMAT_VERSION = 1;
+
+function groupByBatch(changes) {
+  return groupBy(changes, (change) => String(change.batchNumber));
+}
+
+function isSameBatch(first, second) {
+  return first?.length === second.length && second.every((change, index) => change === first[index]);
+}
+
+/**
+ * Stores each batch of changes as one entry. A batch is therefore written whole or not at all, and a long
+ * queue neither slows down the next write nor outgrows the size that Android can read back.
+ */
+export function createQueueStorage(storage, membershipId) {
+  const area = createStorageArea(storage, membershipId, 'queue');
+
+  return {
+    async readChanges() {
+      const entries = sortBy(await area.readAllEntries(), ([key]) => Number(key));
+      return entries.flatMap(([key, batch]) => {
+        if (batch.formatVersion !== QUEUE_FORMAT_VERSION) {
+          throw new Error(`Queue batch ${key} has the unknown formatVersion ${batch.formatVersion}`);
+        }
+        return batch.changes;
+      });
+    },
+
+    async writeChangedBatches(previousChanges, changes) {
+      const previousBatches = groupByBatch(previousChanges);
+      const changedBatches = [...groupByBatch(changes)].filter(
+        ([key, batch]) => !isSameBatch(previousBatches.get(key), batch),
+      );
+      await area.writeEntries(
+        changedBatches.map(([key, batch]) => [key, { formatVersion: QUEUE_FORMAT_VERSION, changes: batch }]),
+      );
+      return changedBatches.length;
+    },
+
+    async removeEmptiedBatches(previousChanges, changes) {
+      const batches = groupByBatch(changes);
+      await area.removeEntries([...groupByBatch(previousChanges).keys()].filter((key) => !batches.has(key)));
+    },
+  };
+}
