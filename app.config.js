@@ -1,0 +1,42 @@
+// A customer build sets these in its environment and needs no code change.
+const APP_NAME = process.env.APP_NAME ?? 'Purser';
+const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.purser.mobile';
+const APP_ASSET_DIRECTORY = process.env.APP_ASSET_DIRECTORY ?? './assets';
+const APP_COLOR = process.env.APP_COLOR ?? '#173B6C';
+
+module.exports = {
+  name: APP_NAME,
+  slug: 'purser',
+  scheme: APP_IDENTIFIER,
+  version: require('./package.json').version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: `${APP_ASSET_DIRECTORY}/icon.png`,
+  ios: { bundleIdentifier: APP_IDENTIFIER },
+  android: {
+    package: APP_IDENTIFIER,
+    adaptiveIcon: { foregroundImage: `${APP_ASSET_DIRECTORY}/adaptive-icon.png`, backgroundColor: APP_COLOR },
+    // A restored backup would bring back a queue that the server has already applied.
+    allowBackup: false,
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: `${APP_ASSET_DIRECTORY}/splash-icon.png`, imageWidth: 120, backgroundColor: APP_COLOR },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: `${APP_NAME} uses the camera to scan barcodes and to take photos.`,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    './plugins/withLargeAsyncStorage',
+  ],
+  experiments: { reactCompiler: true },
+};

@@ -1,0 +1,10 @@
+/** The screen that shows a document of each entity, and the name of its id parameter. */
+const DOCUMENT_ROUTES = {
+  order: { route: 'Order', idParam: 'orderId' },
+};
+
+/** Returns the arguments of `openScreen` for a document, or null if it has no screen. */
+export function getDocumentRoute(entity, id) {
+  const entry = DOCUMENT_ROUTES[entity];
+  return entry ? [entry.route, { [entry.idParam]: id }] : null;
+}

@@ -1,0 +1,3 @@
+import { ApprovalsScreen } from './ApprovalsScreen';
+
+export const approvalRoutes = { Approvals: ApprovalsScreen };

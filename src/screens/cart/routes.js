@@ -1,0 +1,4 @@
+import { CartScreen } from './CartScreen';
+import { SubmissionResultScreen } from './SubmissionResultScreen';
+
+export const cartRoutes = { Cart: CartScreen, SubmissionResult: SubmissionResultScreen };

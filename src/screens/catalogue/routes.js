@@ -1,0 +1,5 @@
+import { ArticleScreen } from './ArticleScreen';
+import { CatalogueScreen } from './CatalogueScreen';
+import { ScanScreen } from './ScanScreen';
+
+export const catalogueRoutes = { Catalogue: CatalogueScreen, Article: ArticleScreen, Scan: ScanScreen };

@@ -1,0 +1,4 @@
+import { DashboardScreen } from './DashboardScreen';
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const dashboardRoutes = { Dashboard: DashboardScreen, Notifications: NotificationsScreen };

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { InputSheet } from '../../components/forms/FormSheet';
+import { nameSchema } from '../../domain/inputs';
+import { useAction } from '../../hooks/useAction';
+import { createOrderList } from '../../store/orderLists';
+
+/** Names a new order list of `lines`. Calls `onCreated(listId)` if given. */
+export function NewListSheet({ lines, onCreated, onClose }) {
+  const { t } = useTranslation();
+  const runAction = useAction();
+
+  async function create(name) {
+    const result = await runAction(createOrderList(name, lines), {
+      message: t('orderLists.saved', { name }),
+    });
+    if (result) onCreated?.(result.value);
+    return result;
+  }
+
+  return (
+    <InputSheet
+      title={t('orderLists.new')}
+      label={t('nouns.name')}
+      schema={nameSchema}
+      onSubmit={create}
+      onClose={onClose}
+    />
+  );
+}

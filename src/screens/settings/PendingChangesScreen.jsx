@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { getChangeSubject, REOPEN_ACTIONS } from './changeDescriptions';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CardList } from '../../components/CardList';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Header } from '../../components/Header';
+import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { useAction } from '../../hooks/useAction';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useFormat } from '../../i18n/format';
+import {
+  selectDocumentGetter,
+  selectRefusedChanges,
+  selectUnsentChanges,
+  selectWaitingChanges,
+} from '../../store/selectors';
+import { discardChange, retryChange } from '../../store/sync/queueThunks';
+import { joinDetails } from '../../utils/text';
+
+function RefusalActions({ change }) {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const runAction = useAction();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const reopenAction = REOPEN_ACTIONS[change.entity];
+
+  async function reopen() {
+    if (await runAction(reopenAction.thunk(change))) openScreen(...reopenAction.route(change));
+  }
+
+  return (
+    <Row gap="sm" wrap>
+      <Button
+        grow
+        compact
+        variant="outline"
+        label={t('actions.discard')}
+        onPress={() => setIsDiscarding(true)}
+      />
+      <Button
+        grow
+        compact
+        variant="outline"
+        label={t('actions.retry')}
+        onPress={() => runAction(retryChange(change.id))}
+      />
+      {reopenAction ? <Button grow compact label={t('actions.edit')} onPress={reopen} /> : null}
+      {isDiscarding ? (
+        <ConfirmSheet
+          title={t('sync.discardTitle')}
+          message={t('sync.discardMessage')}
+          confirmLabel={t('actions.discard')}
+          onConfirm={() => runAction(discardChange(change.id))}
+          onClose={() => setIsDiscarding(false)}
+        />
+      ) : null}
+    </Row>
+  );
+}
+
+function ChangeCard({ change }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatError } = useFormat();
+  const getDocument = useSelector(selectDocumentGetter);
+  const isWaiting = useSelector(selectWaitingChanges).has(change);
+
+  return (
+    <Card>
+      <Column>
+        <Text variant="label">{t(`changes.${change.entity}.${change.op}`)}</Text>
+        <Text variant="caption" color="secondary">
+          {joinDetails(getChangeSubject(change, getDocument), formatDateTime(change.createdAt))}
+        </Text>
+      </Column>
+      {change.state === 'refused' ? (
+        <>
+          <Notice tone="danger" icon="alert-circle-outline" message={formatError(change.error)} />
+          <RefusalActions key={change.id} change={change} />
+        </>
+      ) : (
+        <Row>
+          <Tag
+            tone="warning"
+            icon="cloud-upload-outline"
+            label={isWaiting ? t('sync.waitsForRefused') : t('orders.status.draft')}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function PendingChangesScreen() {
+  const { t } = useTranslation();
+  const refresh = usePullToRefresh();
+  const sections = [
+    { title: t('sync.refused'), items: useSelector(selectRefusedChanges) },
+    { title: t('sync.waitingToSend'), items: useSelector(selectUnsentChanges) },
+  ];
+
+  return (
+    <Screen header={<Header title={t('sync.pendingChanges')} />}>
+      <CardList
+        separate
+        sections={sections}
+        renderItem={(change) => <ChangeCard change={change} />}
+        empty={
+          <EmptyState
+            icon="cloud-check-outline"
+            tone="success"
+            title={t('sync.emptyTitle')}
+            message={t('sync.emptyMessage')}
+          />
+        }
+        refresh={refresh}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { PriceChangesScreen } from './PriceChangesScreen';
+import { TransactionsScreen } from './TransactionsScreen';
+
+export const transactionRoutes = { Transactions: TransactionsScreen, PriceChanges: PriceChangesScreen };
