@@ -64,9 +64,7 @@ export function startWorker(env, { log }) {
     '--schedule',
     scheduleFile,
     '--pool',
-    'threads',
-    '--concurrency',
-    '2',
+    'solo',
   ];
   return startProcess(getServerProgram('celery'), args, { env: { ...env, C_FORCE_ROOT: '1' }, log });
 }

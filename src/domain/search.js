@@ -151,7 +151,9 @@ export function searchArticles(shards, query) {
   const patterns = words.map((word) => (word.length < MIN_INFIX_LENGTH ? ` ${word}` : word));
   const result = rankMatches(shards, (shard) => findMatchingIndexes(shard, patterns), options);
   const mayHaveTypo = words.some((word) => word.length >= MIN_TYPO_WORD_LENGTH && !/\d/.test(word));
-  if (result.matchCount > 0 || !mayHaveTypo) {
+  // If the filters removed the matches, the spelling was not the cause.
+  const hasTextMatch = shards.some((shard) => shard && getLastMatches(shard).indexes.length > 0);
+  if (hasTextMatch || !mayHaveTypo) {
     return { ...result, isApproximate: false };
   }
   return { ...rankMatches(shards, (shard) => findTypoIndexes(shard, words), options), isApproximate: true };

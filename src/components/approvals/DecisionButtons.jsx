@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { messageSchema, reasonSchema } from '../../domain/inputs';
 import { Button } from '../Button';
@@ -15,6 +16,7 @@ export function DecisionButtons({ subject, compact = false, onApprove, onReject,
   return (
     <Row gap="sm" wrap>
       <Button
+        grow
         variant="outline"
         compact={compact}
         label={t('approvals.reject')}
@@ -22,20 +24,23 @@ export function DecisionButtons({ subject, compact = false, onApprove, onReject,
       />
       {onAsk ? (
         <Button
+          grow
           variant="outline"
           compact={compact}
           label={t('approvals.ask')}
           onPress={() => setOpenSheet('ask')}
         />
       ) : null}
-      <Button
-        grow
-        compact={compact}
-        icon="check"
-        label={t('approvals.approve')}
-        accessibilityLabel={t('approvals.approveSubject', { subject })}
-        onPress={onApprove}
-      />
+      <View style={styles.approve}>
+        <Button
+          grow
+          compact={compact}
+          icon="check"
+          label={t('approvals.approve')}
+          accessibilityLabel={t('approvals.approveSubject', { subject })}
+          onPress={onApprove}
+        />
+      </View>
       {openSheet === 'reject' ? (
         <InputSheet
           title={t('approvals.rejectTitle')}
@@ -64,3 +69,7 @@ export function DecisionButtons({ subject, compact = false, onApprove, onReject,
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  approve: { flexGrow: 8 },
+});

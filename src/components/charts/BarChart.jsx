@@ -9,8 +9,6 @@ import { Touchable } from '../Touchable';
 const MAX_BAR_WIDTH = 40;
 const MIN_BAR_HEIGHT = 3;
 const MAX_LABEL_COUNT = 14;
-// The library keeps this much room for the axis labels, although they are hidden.
-const HIDDEN_AXIS_WIDTH = 10;
 
 /**
  * `bars` are `{ value, label, description, isHighlighted }` with values from 0 up. `description` is the
@@ -21,6 +19,7 @@ export function BarChart({ bars, height = 84, onPressBar }) {
   const [width, setWidth] = useState(0);
   const columnWidth = width / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.68);
+  const gap = columnWidth - barWidth;
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
   const labelStep = Math.ceil(bars.length / MAX_LABEL_COUNT);
   const data = bars.map((bar) => ({
@@ -30,22 +29,24 @@ export function BarChart({ bars, height = 84, onPressBar }) {
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-      <View aria-hidden style={styles.drawing}>
+      <View aria-hidden style={[styles.drawing, { left: gap / 2 }]}>
         {width > 0 ? (
           <GiftedBarChart
             data={data}
-            width={width}
+            width={width - gap}
             height={height}
             maxValue={maxValue}
             barWidth={barWidth}
-            spacing={columnWidth - barWidth}
-            initialSpacing={(columnWidth - barWidth) / 2}
+            spacing={gap}
+            // The library applies this twice, so the drawing is offset instead.
+            initialSpacing={0}
             endSpacing={0}
             barBorderRadius={Math.min(8, barWidth / 3)}
             noOfSections={2}
             rulesType="solid"
             rulesColor={colors.border}
-            rulesLength={width}
+            rulesLength={width - gap}
+            yAxisLabelWidth={0}
             yAxisExtraHeight={0}
             yAxisThickness={0}
             xAxisThickness={0}
@@ -89,7 +90,7 @@ export function BarChart({ bars, height = 84, onPressBar }) {
 }
 
 const styles = StyleSheet.create({
-  drawing: { position: 'absolute', top: 0, left: -HIDDEN_AXIS_WIDTH, pointerEvents: 'none' },
+  drawing: { position: 'absolute', top: 0, pointerEvents: 'none' },
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', borderRadius: spacing.sm },
 });

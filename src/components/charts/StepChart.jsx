@@ -36,7 +36,7 @@ export function StepChart({ values, labels, description }) {
             width={width}
             height={HEIGHT}
             maxValue={100}
-            spacing={(width - END_DOT_RADIUS) / (values.length - 1)}
+            spacing={(width - 2 * END_DOT_RADIUS) / (values.length - 1)}
             initialSpacing={0}
             endSpacing={0}
             thickness={2.5}

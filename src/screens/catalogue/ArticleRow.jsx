@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ArticleTile } from './ArticleTile';
@@ -29,7 +28,7 @@ export function ArticleRow({ article, tag, ...rowProps }) {
       subtitle={joinDetails(supplier?.name, formatPack(article))}
       {...rowProps}
     >
-      <Row wrap style={styles.priceLine}>
+      <Row wrap gap="xs">
         {unitPrice === null ? (
           <Tag tone="warning" label={t('catalogue.noPrice')} />
         ) : (
@@ -47,7 +46,3 @@ export function ArticleRow({ article, tag, ...rowProps }) {
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  priceLine: { columnGap: 6, rowGap: 0 },
-});

@@ -15,13 +15,13 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSyncStatusText } from '../../hooks/useSyncStatusText';
 import { LANGUAGES } from '../../i18n/languages';
 import { preferencesChanged, selectPreferences } from '../../store/preferencesSlice';
 import { selectMembership, selectPendingCount, selectRefusedCount } from '../../store/selectors';
 import { selectProfile } from '../../store/session/sessionSlice';
 import { signOut } from '../../store/session/sessionThunks';
-import { syncNow } from '../../store/sync/queueThunks';
 
 const APPEARANCES = ['system', 'light', 'dark'];
 
@@ -53,7 +53,8 @@ function PreferenceRow({ name, icon, title, options }) {
 
 function SyncCard() {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const { refreshing, onRefresh } = usePullToRefresh();
+  const statusText = useSyncStatusText();
   const openScreen = useOpenScreen();
   const pendingCount = useSelector(selectPendingCount);
   const refusedCount = useSelector(selectRefusedCount);
@@ -61,10 +62,9 @@ function SyncCard() {
     <RowCard title={t('sync.title')}>
       <ListRow
         leading={<IconTile icon="cloud-sync-outline" size={38} />}
-        title={useSyncStatusText()}
-        control={
-          <Button variant="outline" compact label={t('sync.now')} onPress={() => dispatch(syncNow())} />
-        }
+        title={t('sync.now')}
+        subtitle={refreshing ? t('sync.running') : statusText}
+        onPress={onRefresh}
       />
       <ListRow
         leading={<IconTile icon="tray-full" tone={refusedCount > 0 ? 'danger' : 'primary'} size={38} />}
