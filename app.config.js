@@ -4,6 +4,8 @@ const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.purser.mobile';
 const APP_ASSET_DIRECTORY = process.env.APP_ASSET_DIRECTORY ?? './assets';
 const APP_COLOR = process.env.APP_COLOR ?? '#173B6C';
 
+const CAMERA_PERMISSION = `${APP_NAME} uses the camera to scan barcodes and to take photos.`;
+
 module.exports = {
   name: APP_NAME,
   slug: 'purser',
@@ -28,12 +30,27 @@ module.exports = {
     [
       'expo-camera',
       {
-        cameraPermission: `${APP_NAME} uses the camera to scan barcodes and to take photos.`,
+        cameraPermission: CAMERA_PERMISSION,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: `${APP_NAME} uses the photos that you choose for articles, logos and delivery notes.`,
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: `${APP_NAME} uses Bluetooth to read a temperature probe.`,
+      },
+    ],
     'expo-localization',
     '@react-native-community/datetimepicker',
     './plugins/withLargeAsyncStorage',

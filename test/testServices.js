@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { createMemoryStorage } from './memoryStorage';
+import { createFakeBluetooth } from '../dev/fakes/bluetooth';
+import { createFakePrinter } from '../dev/fakes/printer';
 
 /** An axios adapter that calls the in-memory `backend` instead of the network. */
 function createBackendAdapter(backend) {
@@ -45,7 +47,14 @@ export function createTestServices(backend) {
       shareContent: async () => {},
     },
     camera: { Viewfinder: () => null, hasPermission: async () => true, requestPermission: async () => true },
+    pickers: { takePhoto: async () => null, pickImage: async () => null, pickDocument: async () => null },
+    printer: createFakePrinter({}),
+    bluetooth: createFakeBluetooth({}),
+    passkeys: { isSupported: () => false },
     DatePicker: () => null,
+    SignaturePad: () => null,
+    WebView: () => null,
+    KeepAwake: () => null,
   };
   return services;
 }

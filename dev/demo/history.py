@@ -10,7 +10,12 @@ from uuid import uuid4
 from sqlalchemy import update
 
 from demo.actor import Actor
+from demo.counts import count_stock, create_open_counts
 from demo.hotel import Hotel
+from demo.punch_out import create_shop_supplier
+from demo.receipts import receive_due_orders
+from demo.stock import create_stock_state, move_stock
+from demo.suppliers import create_supplier_activity
 from purser.catalogue.models import Price
 from purser.core.clock import get_current_time
 from purser.core.database import begin_transaction
@@ -152,10 +157,17 @@ def simulate_history(hotel: Hotel) -> None:
             change_price(
                 hotel.admin, article, moment, Decimal(generator.choice([95, 97, 102, 103, 104, 106])) / 100
             )
+        receive_due_orders(hotel, moment, generator)
+        move_stock(hotel, moment, generator)
+        count_stock(hotel, moment, generator)
         for routine in ROUTINES:
             if moment.isoweekday() in routine.weekdays:
                 run_routine(hotel, routine, moment + timedelta(minutes=generator.randint(1, 45)), generator)
         moment += timedelta(days=1)
     create_waiting_orders(hotel, now)
     create_order_lists(hotel)
+    create_stock_state(hotel, now)
+    create_open_counts(hotel, now)
+    create_supplier_activity(hotel, now)
+    create_shop_supplier(hotel)
     settle_messages(now)

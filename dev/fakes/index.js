@@ -1,7 +1,13 @@
+import { createFakeBluetooth } from './bluetooth';
 import { createFakeCamera } from './camera';
 import { FakeDatePicker } from './DatePicker';
 import { fakeFiles } from './files';
+import { createFakePasskeys } from './passkeys';
+import { fakePickers } from './pickers';
+import { createFakePrinter } from './printer';
+import { FakeSignaturePad } from './SignaturePad';
 import { createIndexedDbStorage } from './storage';
+import { FakeWebView } from './WebView';
 
 function addWindowListeners(listenersByEvent) {
   const entries = Object.entries(listenersByEvent);
@@ -36,6 +42,13 @@ export function createPreviewServices() {
     haptics: { play: (pattern) => preview.playedHaptics.push(pattern) },
     files: fakeFiles,
     camera: createFakeCamera(preview),
+    pickers: fakePickers,
+    printer: createFakePrinter(preview),
+    bluetooth: createFakeBluetooth(preview),
+    passkeys: createFakePasskeys(preview),
     DatePicker: FakeDatePicker,
+    SignaturePad: FakeSignaturePad,
+    WebView: FakeWebView,
+    KeepAwake: () => null,
   };
 }

@@ -15,13 +15,23 @@ from purser.catalogue.router import router as catalogue_router
 from purser.core.error_handlers import register_error_handlers
 from purser.core.errors import Problem, list_error_codes
 from purser.core.settings import get_settings
+from purser.counts.router import router as counts_router
+from purser.invoices.router import router as invoices_router
 from purser.orders.router import router as orders_router
 from purser.organisations.router import router as organisations_router
+from purser.people.router import router as people_router
+from purser.price_lists.router import router as price_lists_router
+from purser.punch_out.router import router as punch_out_router
+from purser.receipts.router import router as receipts_router
 from purser.reports.router import router as reports_router
+from purser.stock.router import router as stock_router
+from purser.stock_reports.router import router as stock_reports_router
+from purser.suppliers.router import router as suppliers_router
 from purser.sync.files import router as files_router
 from purser.sync.live import VersionHub
 from purser.sync.rest import router as rest_router
 from purser.sync.router import router as sync_router
+from purser.transfers.router import router as transfers_router
 
 MAX_REQUEST_BYTES = 8 * 1024 * 1024
 GZIP_LEVEL = 3
@@ -31,6 +41,16 @@ ROUTERS = [
     organisations_router,
     catalogue_router,
     orders_router,
+    people_router,
+    price_lists_router,
+    punch_out_router,
+    stock_router,
+    suppliers_router,
+    receipts_router,
+    transfers_router,
+    counts_router,
+    invoices_router,
+    stock_reports_router,
     reports_router,
     sync_router,
     files_router,

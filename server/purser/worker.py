@@ -4,11 +4,13 @@ from purser.core.jobs import get_celery_app
 from purser.notifications.outbox import DELIVER_TASK_NAME, deliver_due_emails
 from purser.orders import emails as order_emails
 from purser.orders import tasks as order_tasks
+from purser.people import emails as people_emails
+from purser.suppliers import emails as supplier_emails
 
 OUTBOX_SWEEP_INTERVAL_SECONDS = 15
 REMINDER_INTERVAL_SECONDS = 60
 
-EMAIL_KINDS = [*order_emails.EMAIL_KINDS]
+EMAIL_KINDS = [*order_emails.EMAIL_KINDS, *people_emails.EMAIL_KINDS, *supplier_emails.EMAIL_KINDS]
 
 app = get_celery_app()
 

@@ -22,4 +22,9 @@ export const ORDER_EVENT_KINDS = {
   cancellationRequested: { icon: 'cancel', tone: 'warning' },
   cancelled: { icon: 'cancel', tone: 'secondary' },
   closed: { icon: 'archive-outline', tone: 'secondary' },
+  confirmed: { icon: 'calendar-check-outline', tone: 'success' },
+  deliveryNoteAdded: { icon: 'file-document-outline', tone: 'primary' },
+  partlyReceived: { icon: 'truck-delivery-outline', tone: 'accent' },
+  received: { icon: 'truck-check-outline', tone: 'success' },
+  receiptReversed: { icon: 'undo-variant', tone: 'warning' },
 };

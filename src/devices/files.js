@@ -27,6 +27,8 @@ export const files = {
 
   writeFile: (path, content) => writeContent(getDocumentFile(path), content),
 
+  readBytes: (uri) => new File(uri).bytes(),
+
   async copyFile(sourceUri, path) {
     const file = getDocumentFile(path);
     new Directory(file.parentDirectory).create({ intermediates: true, idempotent: true });

@@ -51,11 +51,12 @@ function Tab({ tab, isActive, onPress }) {
   );
 }
 
-export function TabBar({ state, navigation, roleTabs }) {
+/** A supplier user has neither the dashboard nor the scanner. */
+export function TabBar({ state, navigation, menu }) {
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   const height = useTabBarInset();
-  const tabs = [HOME_TAB, ...roleTabs, MORE_TAB];
+  const tabs = [...(menu.isStaff ? [HOME_TAB] : []), ...menu.tabs, MORE_TAB];
   const activeTab = tabs.find((tab) => tab.route === state.routes[state.index].name) ?? MORE_TAB;
   const renderTab = (tab) => (
     <Tab
@@ -72,18 +73,20 @@ export function TabBar({ state, navigation, roleTabs }) {
       <View style={[styles.underlay, { backgroundColor: colors.background }]} />
       <View role="tablist" style={[styles.bar, { backgroundColor: colors.brand, boxShadow: shadows.card }]}>
         {tabs.slice(0, 2).map(renderTab)}
-        <View style={styles.scanGap} />
+        {menu.isStaff ? <View style={styles.scanGap} /> : null}
         {tabs.slice(2).map(renderTab)}
       </View>
-      <View style={[styles.scanRing, { backgroundColor: colors.background }]}>
-        <Touchable
-          label={t('menu.scan')}
-          onPress={() => navigation.navigate('Scan')}
-          style={[styles.scanButton, { backgroundColor: colors.action }]}
-        >
-          <Icon name="barcode-scan" size={25} color="onAction" />
-        </Touchable>
-      </View>
+      {menu.isStaff ? (
+        <View style={[styles.scanRing, { backgroundColor: colors.background }]}>
+          <Touchable
+            label={t('menu.scan')}
+            onPress={() => navigation.navigate('Scan')}
+            style={[styles.scanButton, { backgroundColor: colors.action }]}
+          >
+            <Icon name="barcode-scan" size={25} color="onAction" />
+          </Touchable>
+        </View>
+      ) : null}
     </View>
   );
 }

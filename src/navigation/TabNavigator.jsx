@@ -12,14 +12,18 @@ const Tabs = createBottomTabNavigator();
 /** Holds every section that the member may open. Those without a tab are reached through More. */
 export function TabNavigator() {
   const menu = buildMenu(useSelector(selectMembership));
-  const routeNames = ['Dashboard', ...menu.sections.map((section) => section.route), 'More'];
+  const routeNames = [
+    ...(menu.isStaff ? ['Dashboard'] : []),
+    ...menu.sections.map((section) => section.route),
+    'More',
+  ];
 
   return (
     <TabBarInsetContext value={useTabBarInset()}>
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} roleTabs={menu.tabs} />}
+        tabBar={(props) => <TabBar {...props} menu={menu} />}
       >
         {routeNames.map((name) => (
           <Tabs.Screen key={name} name={name} component={ROUTES[name]} />

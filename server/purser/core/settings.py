@@ -24,6 +24,8 @@ class Settings(BaseSettings):
     public_url: AnyHttpUrl
     file_storage_directory: Path
     cors_origins: Annotated[list[str], NoDecode] = Field(default_factory=list)
+    app_name: str = "Purser"
+    app_download_url: AnyHttpUrl | None = None
     redis_prefix: str = "purser"
     database_pool_size: int = 10
     sign_in_limit_per_address: str = "10/hour"

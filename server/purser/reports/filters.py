@@ -3,10 +3,12 @@
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, Select
 
 from purser.organisations.context import MemberContext
 from purser.reports.schemas import ReportFilter
+
+TransactionSelect = Select[*tuple[Any, ...]]
 
 
 def match_reference(column: Any, value: UUID | Literal["none"] | None) -> list[ColumnElement[bool]]:

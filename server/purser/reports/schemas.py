@@ -11,7 +11,7 @@ MAX_PERIOD_DAYS = 3660
 
 Dimension = Literal["supplier", "category", "costCentre", "article"]
 Interval = Literal["day", "week", "month"]
-TransactionType = Literal["order"]
+TransactionType = Literal["order", "goodsReceipt", "transfer", "writeOff", "inventoryCount", "invoice"]
 OptionalReference = Annotated[
     UUID | Literal["none"] | None, Field(description="`none` matches lines without one.")
 ]

@@ -18,7 +18,7 @@ from purser.organisations.records import list_records
 from purser.reports import schemas
 from purser.reports.filters import build_document_conditions, build_line_conditions
 from purser.reports.periods import ONE_DAY, DateRange, get_month_end, is_whole_month, split_period
-from purser.reports.transactions import select_order_transactions
+from purser.reports.sources.orders import select_order_transactions
 
 MAX_BREAKDOWN_ROW_COUNT = 100
 

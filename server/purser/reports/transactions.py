@@ -2,54 +2,25 @@
 
 from collections.abc import Callable
 from datetime import date
-from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, case, func, literal, select, tuple_, union_all
+from sqlalchemy import func, literal, select, tuple_, union_all
 
-from purser.core.money import get_decimal_places, round_money
+from purser.core.money import round_money
 from purser.core.pagination import decode_cursor, encode_cursor
-from purser.orders.models import Order, OrderLine
 from purser.organisations.context import MemberContext
 from purser.organisations.models import STAFF_ROLES
 from purser.reports import schemas
-from purser.reports.filters import build_document_conditions, build_line_conditions
+from purser.reports.filters import TransactionSelect
+from purser.reports.sources.counts import select_count_transactions
+from purser.reports.sources.invoices import select_invoice_transactions
+from purser.reports.sources.orders import select_order_transactions
+from purser.reports.sources.receipts import select_receipt_transactions
+from purser.reports.sources.transfers import select_transfer_transactions
+from purser.reports.sources.write_offs import select_write_off_transactions
 
 SORT_KEY = TypeAdapter(tuple[date, UUID])
-
-TransactionSelect = Select[*tuple[Any, ...]]
-
-
-def select_order_transactions(context: MemberContext, filters: schemas.ReportFilter) -> TransactionSelect:
-    """With a category or article filter, an order's amounts are those of its matching lines."""
-    statement = select(
-        Order.id,
-        Order.delivery_date.label("date"),
-        Order.number,
-        Order.supplier_name.label("title"),
-        # A closed remainder keeps its stored status, which would read as still open.
-        case(((Order.status == "sent") & Order.closed_at.is_not(None), "closed"), else_=Order.status).label(
-            "status"
-        ),
-        Order.cost_centre_id,
-        Order.location_id,
-    ).where(
-        Order.delivery_date.between(filters.start_date, filters.end_date),
-        *build_document_conditions(context, Order, filters),
-    )
-    if not filters.has_line_filter:
-        return statement.add_columns(Order.spend.label("amount"), Order.net)
-    line_net = func.round(
-        OrderLine.quantity * OrderLine.unit_price, get_decimal_places(context.organisation.currency)
-    )
-    return (
-        statement.add_columns(func.sum(OrderLine.spend).label("amount"), func.sum(line_net).label("net"))
-        .join_from(Order, OrderLine)
-        .where(*build_line_conditions(OrderLine, filters))
-        .group_by(Order.id)
-    )
-
 
 # Each selects the columns of `Transaction` except `type`, in its order, or returns None if the member or
 # the filter excludes the type.
@@ -57,6 +28,11 @@ SOURCES: dict[
     schemas.TransactionType, Callable[[MemberContext, schemas.ReportFilter], TransactionSelect | None]
 ] = {
     "order": select_order_transactions,
+    "goodsReceipt": select_receipt_transactions,
+    "transfer": select_transfer_transactions,
+    "writeOff": select_write_off_transactions,
+    "inventoryCount": select_count_transactions,
+    "invoice": select_invoice_transactions,
 }
 
 

@@ -2,8 +2,15 @@
 // no rollback: the change is simply no longer projected.
 import { createReplicaEditor } from '../replica';
 import { catalogueProjections } from './catalogue';
+import { countProjections } from './counts';
+import { invoiceProjections } from './invoices';
+import { masterDataProjections } from './masterData';
 import { notificationProjections } from './notifications';
 import { orderProjections } from './orders';
+import { receiptProjections } from './receipts';
+import { stockProjections } from './stock';
+import { supplierProjections } from './suppliers';
+import { transferProjections } from './transfers';
 
 /**
  * Keyed by `entity/op`. A projection `(change, view)` reads and writes documents through `view`. It must
@@ -13,6 +20,13 @@ const PROJECTIONS = {
   ...catalogueProjections,
   ...notificationProjections,
   ...orderProjections,
+  ...masterDataProjections,
+  ...stockProjections,
+  ...transferProjections,
+  ...receiptProjections,
+  ...countProjections,
+  ...supplierProjections,
+  ...invoiceProjections,
 };
 
 /** Every document that a projection writes has `isPending`. */

@@ -5,6 +5,9 @@ import { sumMoney } from '../../domain/money';
 import { selectOrdersToDecide } from '../../store/orders';
 import { selectCurrency } from '../../store/selectors';
 import { sortBy } from '../../utils/collections';
+import { countApprovalType } from '../counts/CountApprovalCard';
+import { invoiceApprovalType } from '../invoices/InvoiceApprovalCard';
+import { transferApprovalType } from '../transfers/TransferApprovalCard';
 
 /**
  * A kind of document that approvers decide.
@@ -25,7 +28,12 @@ import { sortBy } from '../../utils/collections';
  */
 
 /** @type {ApprovalType[]} */
-export const APPROVAL_TYPES = [orderApprovalType];
+export const APPROVAL_TYPES = [
+  orderApprovalType,
+  transferApprovalType,
+  countApprovalType,
+  invoiceApprovalType,
+];
 
 /** `{ id, type, document }` for everything that waits for the member, the oldest first. */
 export const selectWaitingApprovals = createSelector(

@@ -58,6 +58,7 @@ export function ArticleScreen({ navigation, route }) {
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
   const isRequester = useHasRole('requester');
+  const isAdmin = useHasRole('admin');
   const article = useDocument('articles', route.params.articleId);
   const supplier = useDocument('suppliers', article?.supplierId);
   const orderablePrice = useSelector((state) => selectOrderablePrice(state, article));
@@ -73,6 +74,13 @@ export function ArticleScreen({ navigation, route }) {
           icon="playlist-plus"
           label={t('orderLists.addTo')}
           onPress={() => setIsListSheetOpen(true)}
+        />
+      ) : null}
+      {isAdmin ? (
+        <IconButton
+          icon="pencil-outline"
+          label={t('actions.edit')}
+          onPress={() => navigation.navigate('ArticleForm', { articleId: article.id })}
         />
       ) : null}
       <CartButton />

@@ -36,7 +36,7 @@ export function DashboardTiles() {
         tone="primary"
         count={dueCount}
         label={t('dashboard.deliveriesDue')}
-        onPress={() => openScreen('Orders', { tab: 'open', filter: 'due' })}
+        onPress={() => openScreen('Deliveries')}
       />
       <CountTile
         icon="receipt-text-outline"

@@ -23,6 +23,7 @@ import { useServerData } from '../../hooks/useServerData';
 import { useFormat } from '../../i18n/format';
 import { selectCurrency } from '../../store/selectors';
 import { joinDetails } from '../../utils/text';
+import { OrderReceiptsCard } from '../receipts/OrderReceiptsCard';
 
 function OrderFacts({ order }) {
   const { t } = useTranslation();
@@ -85,6 +86,7 @@ function OrderDetails({ order }) {
             <Card>
               <OrderTotals totals={calculateOrderTotals({ currency, lines: order.lines })} />
             </Card>
+            <OrderReceiptsCard order={order} />
             <OrderFacts order={order} />
             <OrderHistory events={order.history} />
           </>

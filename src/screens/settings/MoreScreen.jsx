@@ -24,17 +24,19 @@ export function MoreScreen() {
     <Screen header={<Header large title={t('menu.more')} eyebrow={membership.displayName} />}>
       <ScrollBody>
         <RefusedChangesNotice />
-        <RowCard>
-          {buildMenu(membership).moreEntries.map(({ route, labelKey, icon }) => (
-            <ListRow
-              key={route}
-              leading={<IconTile icon={icon} size={38} />}
-              title={t(labelKey)}
-              hasChevron
-              onPress={() => openScreen(route)}
-            />
-          ))}
-        </RowCard>
+        {buildMenu(membership).moreGroups.map(({ name, entries }) => (
+          <RowCard key={name} title={t(`menu.groups.${name}`)}>
+            {entries.map(({ route, labelKey, icon }) => (
+              <ListRow
+                key={route}
+                leading={<IconTile icon={icon} size={38} />}
+                title={t(labelKey)}
+                hasChevron
+                onPress={() => openScreen(route)}
+              />
+            ))}
+          </RowCard>
+        ))}
         <RowCard>
           <ListRow
             leading={<IconTile icon="cog-outline" tone="secondary" size={38} />}

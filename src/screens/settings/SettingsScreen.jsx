@@ -22,6 +22,8 @@ import { preferencesChanged, selectPreferences } from '../../store/preferencesSl
 import { selectMembership, selectPendingCount, selectRefusedCount } from '../../store/selectors';
 import { selectProfile } from '../../store/session/sessionSlice';
 import { signOut } from '../../store/session/sessionThunks';
+import { PasskeysRow } from '../passkeys/PasskeysRow';
+import { ProbeRow } from '../probe/ProbeRow';
 
 const APPEARANCES = ['system', 'light', 'dark'];
 
@@ -99,6 +101,7 @@ export function SettingsScreen() {
             title={membership.displayName}
             subtitle={`${user.email}\n${membership.roles.map((role) => t(`roles.${role}`)).join(', ')}`}
           />
+          <PasskeysRow />
         </RowCard>
         <SyncCard />
         <RowCard title={t('settings.thisPhone')}>
@@ -114,6 +117,7 @@ export function SettingsScreen() {
             title={t('settings.appearance')}
             options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
           />
+          <ProbeRow />
         </RowCard>
         <Button
           variant="danger"

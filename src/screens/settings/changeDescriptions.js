@@ -1,5 +1,10 @@
 import { reopenRefusedOrder } from '../../store/cart';
 import { joinDetails } from '../../utils/text';
+import { countReopenActions } from '../counts/reopenActions';
+import { invoiceReopenActions } from '../invoices/reopenActions';
+import { masterDataReopenActions } from '../masterData/reopenActions';
+import { receiptReopenActions } from '../receipts/reopenActions';
+import { stockReopenActions } from '../stock/reopenActions';
 
 /**
  * Keyed by entity: the actions that put a refused change back into the form that made it. `thunk(change)`
@@ -7,11 +12,20 @@ import { joinDetails } from '../../utils/text';
  */
 export const REOPEN_ACTIONS = {
   order: { thunk: reopenRefusedOrder, route: () => ['Cart'] },
+  ...countReopenActions,
+  ...invoiceReopenActions,
+  ...masterDataReopenActions,
+  ...receiptReopenActions,
+  ...stockReopenActions,
 };
 
 // A payload's references, from the most to the least specific.
 const SUBJECT_REFERENCES = {
   orderId: 'orders',
+  transferId: 'transfers',
+  countId: 'inventoryCounts',
+  invoiceId: 'invoices',
+  receiptId: 'goodsReceipts',
   articleId: 'articles',
   supplierId: 'suppliers',
   locationId: 'locations',

@@ -1,0 +1,3 @@
+# STUB
+def create_shop_supplier(*_args: object) -> None:
+    pass

@@ -1,0 +1,3 @@
+# STUB
+def receive_due_orders(*_args: object) -> None:
+    pass

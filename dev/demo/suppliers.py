@@ -1,0 +1,3 @@
+# STUB
+def create_supplier_activity(*_args: object) -> None:
+    pass

@@ -1,0 +1,9 @@
+"""Add the audit log"""
+
+# STUB
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    pass

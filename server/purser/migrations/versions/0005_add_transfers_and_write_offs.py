@@ -1,0 +1,9 @@
+"""Add transfers and write-offs"""
+
+# STUB
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,9 @@
+"""Add goods receipts"""
+
+# STUB
+revision = "0007"
+down_revision = "0006"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,9 @@
+"""Add inventory counts"""
+
+# STUB
+revision = "0008"
+down_revision = "0007"
+
+
+def upgrade() -> None:
+    pass

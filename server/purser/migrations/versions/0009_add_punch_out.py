@@ -1,0 +1,9 @@
+"""Add punch-out"""
+
+# STUB
+revision = "0009"
+down_revision = "0008"
+
+
+def upgrade() -> None:
+    pass

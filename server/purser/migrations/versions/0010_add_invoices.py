@@ -1,0 +1,9 @@
+"""Add invoices"""
+
+# STUB
+revision = "0010"
+down_revision = "0009"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,4 @@
+# STUB
+from fastapi import APIRouter
+
+router = APIRouter()

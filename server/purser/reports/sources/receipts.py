@@ -1,0 +1,8 @@
+# STUB
+from purser.organisations.context import MemberContext
+from purser.reports.filters import TransactionSelect
+from purser.reports.schemas import ReportFilter
+
+
+def select_receipt_transactions(_context: MemberContext, _filters: ReportFilter) -> TransactionSelect | None:
+    return None

@@ -1,0 +1,10 @@
+# STUB
+from purser.organisations.context import MemberContext
+from purser.reports.filters import TransactionSelect
+from purser.reports.schemas import ReportFilter
+
+
+def select_write_off_transactions(
+    _context: MemberContext, _filters: ReportFilter
+) -> TransactionSelect | None:
+    return None

@@ -1,0 +1,4 @@
+# STUB
+from purser.notifications.outbox import EmailKind
+
+EMAIL_KINDS: list[EmailKind] = []
