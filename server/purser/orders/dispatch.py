@@ -6,7 +6,7 @@ from purser.notifications.outbox import cancel_unsent_emails, queue_email
 from purser.orders.emails import ORDER_EMAIL
 from purser.orders.history import add_event
 from purser.orders.models import Order
-from purser.orders.notices import notify_requester
+from purser.orders.notices import list_supplier_users, notify_about_order, notify_requester
 from purser.orders.spend import update_spend
 from purser.organisations.context import WriteContext
 
@@ -38,4 +38,6 @@ def send_order(context: WriteContext, order: Order, supplier: Supplier) -> None:
     order.customer_number = supplier.customer_number
     add_event(context, order, "sent")
     queue_order_email(context, order, supplier)
+    supplier_users = list_supplier_users(context, order)
+    notify_about_order(context, supplier_users, "orderIncoming", order, date=order.delivery_date.isoformat())
     update_spend(context, order)

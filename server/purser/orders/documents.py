@@ -9,8 +9,10 @@ from purser.orders.schemas import OrderDocument
 from purser.organisations.context import MemberContext
 from purser.organisations.records import get_matching_record
 
-# Approval and its reasons are internal to the hotel.
-SUPPLIER_EVENT_KINDS = frozenset({"sent", "closed"})
+# A supplier user sees only the events of these two sets. Approval and its reasons are internal to the hotel.
+SHARED_EVENT_KINDS = frozenset({"sent", "confirmed", "deliveryNoteAdded", "deliveryNoteRemoved", "closed"})
+# Of these, the comment and the details are internal.
+REDACTED_EVENT_KINDS = frozenset({"partlyReceived", "received", "receiptReversed"})
 
 
 def build_order_filter(context: MemberContext) -> ColumnElement[bool]:
@@ -28,7 +30,13 @@ def build_order_document(context: MemberContext, order: Order) -> OrderDocument:
     if context.member.has_role("supplier"):
         document.cost_centre_id = None
         document.comments = []
-        document.history = [event for event in document.history if event.kind in SUPPLIER_EVENT_KINDS]
+        document.history = [
+            event
+            if event.kind in SHARED_EVENT_KINDS
+            else event.model_copy(update={"comment": None, "details": {}})
+            for event in document.history
+            if event.kind in SHARED_EVENT_KINDS or event.kind in REDACTED_EVENT_KINDS
+        ]
         for line in document.lines:
             line.expected_unit_price = None
     return document

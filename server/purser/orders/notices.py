@@ -1,6 +1,7 @@
 """Tells the people concerned what happened to an order."""
 
 from collections.abc import Iterable
+from uuid import UUID
 
 from purser.core.schemas import format_decimal
 from purser.notifications.service import notify_members
@@ -21,9 +22,13 @@ def list_deciders(context: TenantContext, order: Order) -> list[Membership]:
     ]
 
 
-def list_supplier_users(context: TenantContext, order: Order) -> list[Membership]:
+def list_users_of_supplier(context: TenantContext, supplier_id: UUID) -> list[Membership]:
     members = list_members_with_role(context, "supplier")
-    return [member for member in members if member.supplier_id == order.supplier_id]
+    return [member for member in members if member.supplier_id == supplier_id]
+
+
+def list_supplier_users(context: TenantContext, order: Order) -> list[Membership]:
+    return list_users_of_supplier(context, order.supplier_id)
 
 
 def notify_about_order(
