@@ -1,8 +1,8 @@
-from datetime import date, time
+from datetime import date, datetime, time
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, SmallInteger, text
+from sqlalchemy import ForeignKey, Index, SmallInteger, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -94,6 +94,9 @@ class Price(Base):
     unit_price: Mapped[Decimal]
     valid_from: Mapped[date]
     valid_to: Mapped[date | None]
+    # Decide between concurrent edits. The defaults apply to a price-list import.
+    updated_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    updated_by_name: Mapped[str] = mapped_column(server_default="")
 
     # The unique index is the key. It holds an expression, which a primary key cannot.
     __mapper_args__ = {"primary_key": ["article_id", "valid_from", "valid_to"]}  # noqa: RUF012

@@ -27,6 +27,7 @@ from purser.core.schemas import (
     UnitPrice,
     strip_trailing_zeros,
 )
+from purser.organisations.attachments import FileUrl
 from purser.organisations.schemas import MasterDocument, MasterEdit
 
 MAX_PACK_SIZE = 1_000_000
@@ -120,19 +121,28 @@ class ArticleEdit(MasterEdit):
     sold_by_weight: bool = False
     tax_rate: TaxRate | None = Field(None, description="Null: the organisation's default tax rate.")
     storage_class: StorageClass = "ambient"
+    image_url: FileUrl | None = None
     active: bool = True
 
 
 class ArticleCreate(ArticleEdit):
     non_column_fields = ("unit_price",)
 
-    unit_price: UnitPrice | None = Field(None, description="The first price, valid from today.")
+    unit_price: UnitPrice | None = Field(None, description="The first price, valid from the day of the edit.")
+
+
+class BasePrice(RequestModel):
+    """The price that an edit replaces, as its author saw it. A null `unitPrice` means that there was none."""
+
+    unit_price: UnitPrice | None = None
+    valid_to: CalendarDate | None = None
 
 
 class PriceValidity(RequestModel):
     article_id: UUID
     valid_from: CalendarDate
     valid_to: CalendarDate | None = None
+    base_price: BasePrice | None = Field(None, description="Another stored price than this is a conflict.")
 
     @model_validator(mode="after")
     def validate_date_order(self) -> Self:

@@ -6,8 +6,11 @@ from uuid import UUID
 from sqlalchemy import func, update
 
 from purser.catalogue.errors import UnknownUnitError
-from purser.catalogue.models import BUILT_IN_UNITS, Article, Category, Price, Supplier, Unit
+from purser.catalogue.models import BUILT_IN_UNITS, Article, Category, Supplier, Unit
+from purser.catalogue.prices import add_price
 from purser.catalogue.schemas import ArticleCreate, ArticleEdit, CategoryEdit, SupplierEdit, UnitEdit
+from purser.core.file_storage import IMAGE_TYPES
+from purser.organisations.attachments import attach_file
 from purser.organisations.context import WriteContext
 from purser.organisations.errors import DuplicateValueError
 from purser.organisations.master_data import create_master_record, update_master_record
@@ -100,17 +103,23 @@ def derive_article_columns(context: WriteContext, edit: ArticleEdit) -> dict[str
     return {"tax_rate": context.organisation.default_tax_rate if edit.tax_rate is None else edit.tax_rate}
 
 
+def attach_photo(context: WriteContext, article: Article, edit: ArticleEdit) -> None:
+    """Also for an edit that loses, so that another admin can restore its photo."""
+    if edit.image_url:
+        attach_file(context, edit.image_url, article, IMAGE_TYPES)
+
+
 def create_article(context: WriteContext, article_id: UUID, edit: ArticleCreate) -> Article:
     context.require_role("admin")
     validate_article(context, article_id, edit)
     article = create_master_record(
         context, Article, article_id, edit, **derive_article_columns(context, edit)
     )
+    attach_photo(context, article, edit)
     if edit.unit_price is not None:
         context.session.flush()
-        context.session.add(
-            Price(article_id=article.id, unit_price=edit.unit_price, valid_from=context.today)
-        )
+        edit_date = context.convert_to_local_time(context.occurred_at).date()
+        add_price(context, article, edit.unit_price, valid_from=edit_date, valid_to=None)
     return article
 
 
@@ -118,5 +127,6 @@ def update_article(context: WriteContext, article_id: UUID, edit: ArticleEdit) -
     context.require_role("admin")
     article = get_record(context, Article, article_id)
     validate_article(context, article_id, edit)
+    attach_photo(context, article, edit)
     update_master_record(context, article, edit, **derive_article_columns(context, edit))
     return article

@@ -1,6 +1,7 @@
 """Creates and edits master records. Of two concurrent edits, the later by `occurred_at` wins."""
 
-from typing import Any, TypeVar
+from datetime import datetime, time
+from typing import Any, NamedTuple, TypeVar
 from uuid import UUID, uuid4
 
 from pydantic.alias_generators import to_camel
@@ -36,26 +37,41 @@ def create_master_record(
     return record
 
 
+def serialise_value(value: Any) -> Any:
+    return f"{value:%H:%M}" if isinstance(value, time) else to_jsonable_python(value)
+
+
 def serialise_values(values: dict[str, Any]) -> dict[str, Any]:
-    return {to_camel(name): to_jsonable_python(value) for name, value in values.items()}
+    """Convert column values to the names and formats that documents have."""
+    return {to_camel(name): serialise_value(value) for name, value in values.items()}
 
 
-def store_conflict(
-    context: WriteContext, record: MasterRecord, values: dict[str, Any], *, wins: bool
-) -> None:
-    """Store the fields in which the incoming `values` and `record` differ, if there are any."""
-    incoming_values = {name: value for name, value in values.items() if getattr(record, name) != value}
-    if not incoming_values:
-        return
-    stored_values = {name: getattr(record, name) for name in incoming_values}
-    incoming = (serialise_values(incoming_values), context.member.display_name, context.occurred_at)
-    stored = (serialise_values(stored_values), record.updated_by_name, record.updated_at)
+class EditVersion(NamedTuple):
+    values: dict[str, Any]
+    author_name: str
+    edited_at: datetime
+
+
+def resolve_conflict(
+    context: WriteContext, entity: str, doc_id: UUID, stored: EditVersion, incoming_values: dict[str, Any]
+) -> bool:
+    """Store the conflict of two concurrent edits. Return whether the incoming one wins."""
+    incoming = EditVersion(incoming_values, context.member.display_name, context.occurred_at)
+    wins = incoming.edited_at >= stored.edited_at
     winner, loser = (incoming, stored) if wins else (stored, incoming)
-    conflict = EditConflict(entity=get_entity_name(type(record)), doc_id=record.id)
-    conflict.winning_values, conflict.winning_author_name, conflict.winning_edited_at = winner
-    conflict.losing_values, conflict.losing_author_name, conflict.losing_edited_at = loser
+    conflict = EditConflict(
+        entity=entity,
+        doc_id=doc_id,
+        winning_values=serialise_values(winner.values),
+        winning_author_name=winner.author_name,
+        winning_edited_at=winner.edited_at,
+        losing_values=serialise_values(loser.values),
+        losing_author_name=loser.author_name,
+        losing_edited_at=loser.edited_at,
+    )
     context.stamp(conflict)
     context.session.info["edit_conflict"] = conflict
+    return wins
 
 
 def get_stored_conflict(context: WriteContext) -> EditConflict | None:
@@ -70,9 +86,13 @@ def update_master_record(
     context.require_role("admin")
     values = edit.get_column_values() | columns
     is_concurrent = edit.base_revision not in (None, record.revision)
-    wins = not is_concurrent or context.occurred_at >= record.updated_at
-    if is_concurrent:
-        store_conflict(context, record, values, wins=wins)
-    if wins:
-        write_values(context, record, edit, values)
-    return wins
+    changed_values = {name: value for name, value in values.items() if getattr(record, name) != value}
+    if is_concurrent and changed_values:
+        stored_values = {name: getattr(record, name) for name in changed_values}
+        stored = EditVersion(stored_values, record.updated_by_name, record.updated_at)
+        if not resolve_conflict(context, get_entity_name(type(record)), record.id, stored, changed_values):
+            return False
+    elif is_concurrent and context.occurred_at < record.updated_at:
+        return False
+    write_values(context, record, edit, values)
+    return True

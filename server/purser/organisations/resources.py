@@ -31,8 +31,6 @@ CHANGE_TYPES = [
     ChangeType(
         "organisation", "update", schemas.OrganisationEdit, service.update_organisation, ORGANISATIONS
     ),
-    ChangeType("membership", "create", schemas.MembershipCreate, memberships.create_membership, MEMBERSHIPS),
-    ChangeType("membership", "update", schemas.MembershipEdit, memberships.update_membership, MEMBERSHIPS),
     ChangeType("user", "update", schemas.UserEdit, memberships.update_user),
     ChangeType("location", "create", schemas.LocationEdit, service.create_location, LOCATIONS),
     ChangeType("location", "update", schemas.LocationEdit, service.update_location, LOCATIONS),

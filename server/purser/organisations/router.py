@@ -1,3 +1,5 @@
+from zoneinfo import available_timezones
+
 from fastapi import APIRouter
 
 from purser.core.database import begin_snapshot
@@ -12,3 +14,9 @@ router = APIRouter(tags=["organisations"])
 def list_own_memberships(user_id: CurrentUserId) -> list[OwnMembership]:
     with begin_snapshot() as session:
         return memberships.list_own_memberships(session, user_id)
+
+
+@router.get("/time-zones")
+def list_time_zones(_user_id: CurrentUserId) -> list[str]:
+    """The regional IANA time zones. A phone's JavaScript engine cannot list them."""
+    return sorted(name for name in available_timezones() if "/" in name and not name.startswith("Etc/"))

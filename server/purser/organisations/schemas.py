@@ -1,10 +1,10 @@
 from datetime import datetime
-from typing import Annotated, Any, ClassVar, Literal, Self
+from typing import Annotated, Any, ClassVar, Literal, Self, get_args
 from uuid import UUID
 from zoneinfo import available_timezones
 
 from babel.numbers import is_currency
-from pydantic import AfterValidator, Field, StringConstraints, model_validator
+from pydantic import AfterValidator, Field, StringConstraints, field_validator, model_validator
 
 from purser.core.branding import DEFAULT_BRAND_COLOR
 from purser.core.schemas import (
@@ -18,6 +18,7 @@ from purser.core.schemas import (
     RequestModel,
     TaxRate,
 )
+from purser.organisations.attachments import FileUrl
 from purser.organisations.models import Role
 
 MAX_LOCATION_COUNT = 1000
@@ -64,6 +65,7 @@ class MasterDocument(ApiModel):
 class OrganisationEdit(MasterEdit):
     name: Name
     brand_color: HexColor
+    brand_logo_url: FileUrl | None = None
     default_language: Language
     time_zone: TimeZone
     default_tax_rate: TaxRate
@@ -129,6 +131,16 @@ class MembershipEdit(MasterEdit):
     supplier_id: UUID | None = None
     active: bool = True
 
+    @field_validator("roles")
+    @classmethod
+    def normalise_roles(cls, roles: list[Role]) -> list[Role]:
+        return [role for role in get_args(Role) if role in roles]
+
+    @field_validator("location_ids")
+    @classmethod
+    def normalise_location_ids(cls, location_ids: list[UUID]) -> list[UUID]:
+        return sorted(set(location_ids))
+
     @model_validator(mode="after")
     def validate_supplier_role(self) -> Self:
         if ("supplier" in self.roles) != (self.supplier_id is not None):
@@ -139,9 +151,10 @@ class MembershipEdit(MasterEdit):
 
 
 class MembershipCreate(MembershipEdit):
-    non_column_fields = ("email",)
+    non_column_fields = ("email", "send_invitation")
 
     email: EmailAddress
+    send_invitation: bool = False
 
 
 class MembershipDocument(MasterDocument):

@@ -6,6 +6,8 @@ from sqlalchemy.orm import Session
 
 from purser.core.branding import Brand
 from purser.core.clock import get_current_time
+from purser.core.file_storage import IMAGE_TYPES
+from purser.organisations.attachments import attach_file
 from purser.organisations.context import TenantContext, WriteContext, lock_organisation
 from purser.organisations.master_data import create_master_record, update_master_record
 from purser.organisations.memberships import get_or_create_user
@@ -60,6 +62,8 @@ def build_brand(context: TenantContext) -> Brand:
 def update_organisation(context: WriteContext, org_id: UUID, edit: OrganisationEdit) -> Organisation:
     context.require_role("admin")
     organisation = get_record(context, Organisation, org_id)
+    if edit.brand_logo_url:
+        attach_file(context, edit.brand_logo_url, organisation, IMAGE_TYPES)
     update_master_record(context, organisation, edit)
     return organisation
 
