@@ -1,11 +1,12 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from purser.core.database import Base
 from purser.organisations.models import ReplicatedRecord, TenantRecord, create_sync_index
 
 MovementKind = Literal["receipt", "reversal", "transfer", "writeOff", "count", "countCorrection"]
@@ -55,3 +56,51 @@ class StockMovement(TenantRecord):
     by_name: Mapped[str]
     occurred_at: Mapped[datetime]
     recorded_at: Mapped[datetime]
+
+
+class StockLine(Base):
+    """A line of a document that moves stock, with a snapshot of its article."""
+
+    __abstract__ = True
+
+    position: Mapped[int] = mapped_column(primary_key=True)
+    article_id: Mapped[UUID] = mapped_column(ForeignKey("articles.id"))
+    category_id: Mapped[UUID | None]
+    name: Mapped[str]
+    unit: Mapped[str]
+    pack_size: Mapped[Decimal]
+    pack_label: Mapped[str]
+    pieces_per_pack: Mapped[int]
+    sold_by_weight: Mapped[bool]
+    # In pieces.
+    qty: Mapped[Decimal]
+    value: Mapped[Decimal]
+
+
+class WriteOffLine(StockLine):
+    __tablename__ = "write_off_lines"
+
+    write_off_id: Mapped[UUID] = mapped_column(ForeignKey("write_offs.id"), primary_key=True, sort_order=-1)
+
+
+class WriteOff(ReplicatedRecord):
+    __tablename__ = "write_offs"
+    __table_args__ = (
+        create_sync_index(__tablename__),
+        UniqueConstraint("org_id", "number"),
+        Index("ix_write_offs_document_date", "org_id", "document_date", "id"),
+    )
+
+    number: Mapped[str]
+    location_id: Mapped[UUID] = mapped_column(ForeignKey("locations.id"))
+    location_name: Mapped[str]
+    reason: Mapped[str]
+    note: Mapped[str]
+    value: Mapped[Decimal]
+    by_name: Mapped[str]
+    # The local date of `created_at`.
+    document_date: Mapped[date]
+    created_at: Mapped[datetime]
+    closed_at: Mapped[datetime]
+
+    lines: Mapped[list[WriteOffLine]] = relationship(lazy="selectin", order_by=WriteOffLine.position)
