@@ -3,31 +3,19 @@
 import json
 import sys
 
-import alembic.command
-import alembic.config
 import sqlalchemy.exc
 import typer
 from pydantic import ValidationError
 
 from purser.core.errors import DomainError, describe_validation_errors
+from purser.operations import commands as operation_commands
 from purser.organisations import commands as organisation_commands
 from purser.price_lists import commands as price_list_commands
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.add_typer(operation_commands.app)
 app.add_typer(organisation_commands.app)
 app.add_typer(price_list_commands.app)
-
-
-def create_alembic_config() -> alembic.config.Config:
-    config = alembic.config.Config()
-    config.set_main_option("script_location", "purser:migrations")
-    return config
-
-
-@app.command()
-def migrate() -> None:
-    """Bring the database at DATABASE_URL to the current schema."""
-    alembic.command.upgrade(create_alembic_config(), "head")
 
 
 @app.command()

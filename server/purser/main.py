@@ -14,9 +14,11 @@ from purser.auth.router import router as auth_router
 from purser.catalogue.router import router as catalogue_router
 from purser.core.error_handlers import register_error_handlers
 from purser.core.errors import Problem, list_error_codes
+from purser.core.logs import RequestLogMiddleware, configure_logging
 from purser.core.settings import get_settings
 from purser.counts.router import router as counts_router
 from purser.invoices.router import router as invoices_router
+from purser.operations.router import router as operations_router
 from purser.orders.router import router as orders_router
 from purser.organisations.router import router as organisations_router
 from purser.people.router import router as people_router
@@ -37,6 +39,7 @@ MAX_REQUEST_BYTES = 8 * 1024 * 1024
 GZIP_LEVEL = 3
 
 ROUTERS = [
+    operations_router,
     auth_router,
     organisations_router,
     catalogue_router,
@@ -91,9 +94,11 @@ def build_openapi_document() -> dict[str, Any]:
 
 
 def create_app() -> FastAPI:
+    configure_logging()
     app = create_api()
     app.add_middleware(GZipMiddleware, minimum_size=2000, compresslevel=GZIP_LEVEL)
     app.add_middleware(
         CORSMiddleware, allow_origins=get_settings().cors_origins, allow_methods=["*"], allow_headers=["*"]
     )
+    app.add_middleware(RequestLogMiddleware)
     return app

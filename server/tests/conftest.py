@@ -11,11 +11,11 @@ from dotenv import dotenv_values
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url, update
 
-from purser.cli import migrate
 from purser.core.database import after_commit_executor, begin_transaction, get_engine
 from purser.core.redis_client import get_redis
 from purser.main import create_app
 from purser.notifications.models import OutboxEmail
+from purser.operations.commands import migrate
 from tests.factories import Hotel
 from tests.mail_server import MailServer
 

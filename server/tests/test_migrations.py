@@ -2,7 +2,7 @@ import io
 
 import alembic.command
 
-from purser.cli import create_alembic_config
+from purser.operations.schema import create_alembic_config
 
 
 def test_migrations_match_the_models(environment):

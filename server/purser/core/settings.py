@@ -2,7 +2,7 @@
 
 from functools import cache
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import AnyHttpUrl, AnyUrl, Field, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -26,6 +26,7 @@ class Settings(BaseSettings):
     cors_origins: Annotated[list[str], NoDecode] = Field(default_factory=list)
     app_name: str = "Purser"
     app_download_url: AnyHttpUrl | None = None
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     redis_prefix: str = "purser"
     database_pool_size: int = 10
     sign_in_limit_per_address: str = "10/hour"

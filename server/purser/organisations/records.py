@@ -16,6 +16,9 @@ from purser.organisations.models import DocumentCounter, ReplicatedRecord, Tenan
 
 RecordT = TypeVar("RecordT", bound=TenantRecord)
 
+# The letter before a document number's year. Orders have none.
+DOCUMENT_SERIES = ("", "R", "T", "W", "C")
+
 
 def get_entity_name(model: type[TenantRecord]) -> str:
     return to_camel(to_snake(model.__name__))
@@ -102,14 +105,14 @@ def delete_record(context: TenantContext, record: ReplicatedRecord) -> None:
     context.session.delete(record)
 
 
-def allocate_document_number(context: TenantContext, series: str = "") -> str:
+def allocate_document_number(context: TenantContext, series: str = "", *, step: int = 1) -> str:
     """Return the next number of `series` in the current year, such as `2027-0142` or `T2027-0007`."""
     prefix = f"{series}{context.today.year}"
     statement = (
         insert(DocumentCounter)
-        .values(org_id=context.org_id, prefix=prefix, last_number=1)
+        .values(org_id=context.org_id, prefix=prefix, last_number=step)
         .on_conflict_do_update(
-            index_elements=["org_id", "prefix"], set_={"last_number": DocumentCounter.last_number + 1}
+            index_elements=["org_id", "prefix"], set_={"last_number": DocumentCounter.last_number + step}
         )
         .returning(DocumentCounter.last_number)
     )

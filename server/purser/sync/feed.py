@@ -5,7 +5,7 @@ bounded pages. A document that changes during the pass gets a version above `upp
 """
 
 from dataclasses import dataclass, replace
-from datetime import timedelta
+from datetime import date, timedelta
 from typing import Annotated, Any
 from uuid import UUID
 
@@ -23,6 +23,9 @@ from purser.sync.registry import COLLECTIONS
 from purser.sync.schemas import SyncDocuments, SyncPage, TombstoneDocument
 
 RETENTION_PERIOD = timedelta(days=90)
+# A pass may start at the beginning of one cursor's lifetime, and the next pass end with the next cursor's.
+# Both together must fit into the retention period, or the phone would miss tombstones and closed documents.
+CURSOR_LIFETIME = timedelta(days=44)
 
 Version = Annotated[int, Field(ge=0, lt=2**63)]
 
@@ -31,6 +34,7 @@ Version = Annotated[int, Field(ge=0, lt=2**63)]
 class FeedPosition:
     # Membership, permission epoch, database generation and set of collections. A mismatch resets the replica.
     scope: str
+    expires_on: date = date.min
     since: Version = 0
     # The remaining fields are set only inside a pass.
     upper: Version | None = None
@@ -66,13 +70,18 @@ def build_scope(context: MemberContext) -> str:
     return f"{context.member.id}/{context.member.permission_epoch}/{context.generation}/{len(SOURCES)}"
 
 
+def build_position(context: MemberContext, since: int) -> FeedPosition:
+    return FeedPosition(build_scope(context), context.today + CURSOR_LIFETIME, since)
+
+
 def resume_position(context: MemberContext, cursor: str | None) -> FeedPosition | None:
     """Return the position in `cursor`, or None if the replica that it belongs to is not valid any more."""
     if not cursor:
         return None
     position = decode_cursor(POSITION, cursor)
     is_ahead_of_database = max(position.since, position.upper or 0) > context.sync_version
-    return position if position.scope == build_scope(context) and not is_ahead_of_database else None
+    is_valid = position.scope == build_scope(context) and position.expires_on >= context.today
+    return position if is_valid and not is_ahead_of_database else None
 
 
 def list_changed_source_indexes(context: MemberContext, position: FeedPosition) -> list[int]:
@@ -129,7 +138,7 @@ def read_documents(context: MemberContext, position: FeedPosition) -> tuple[dict
         if len(keys) == limit:
             return documents, replace(position, last_key=keys[-1])
         free_share -= len(keys) / source.page_size
-    return documents, FeedPosition(position.scope, since=position.upper or 0)
+    return documents, build_position(context, since=position.upper or 0)
 
 
 def count_articles(context: MemberContext) -> int:
@@ -140,7 +149,7 @@ def count_articles(context: MemberContext) -> int:
 
 def read_page(context: MemberContext, cursor: str | None) -> SyncPage:
     resumed_position = resume_position(context, cursor)
-    position = resumed_position or FeedPosition(build_scope(context))
+    position = resumed_position or build_position(context, since=0)
     if position.upper is None:
         position = replace(position, upper=context.sync_version)
     documents, next_position = read_documents(context, position)
