@@ -26,7 +26,7 @@ export function findFreePort() {
  * Starts an API, a worker and a mail sink on a database, Redis prefix and ports of their own.
  *
  * @param {object} [options]
- * @param {string} [options.template] A database to copy, instead of migrating an empty one.
+ * @param {string} [options.template] A database to copy, instead of starting from an empty one.
  * @param {object} [options.env] Further settings.
  * @param {string[]} [options.apiArgs] Further arguments of uvicorn.
  */
@@ -40,9 +40,20 @@ export async function startTestServer({ template, env: extraEnv, apiArgs } = {})
   const log = (line) => logLines.push(line);
 
   await createDatabase(name, template);
-  if (!template) await migrateDatabase(env);
-  const worker = startWorker(env, { log });
-  const api = await startApi(env, { log, extraArgs: apiArgs });
+  await migrateDatabase(env);
+  const processes = {};
+  const starters = {
+    worker: () => startWorker(env, { log }),
+    api: () => startApi(env, { log, extraArgs: apiArgs }),
+  };
+
+  /** `processName` is 'api' or 'worker'. Stop its previous process first. */
+  async function startProcess(processName) {
+    processes[processName] = await starters[processName]();
+  }
+
+  const runPurser = (...args) => runServerProgram('purser', args, env);
+  await Promise.all(Object.keys(starters).map(startProcess));
 
   return {
     name,
@@ -50,8 +61,21 @@ export async function startTestServer({ template, env: extraEnv, apiArgs } = {})
     env,
     logLines,
     messages: mailSink.messages,
-    processes: { api, worker },
-    runPurser: (...args) => runServerProgram('purser', args, env),
+    processes,
+    startProcess,
+    runPurser,
+
+    createOrganisation(organisationName, adminEmail) {
+      const options = ['--currency', 'EUR', '--time-zone', 'Europe/Berlin', '--default-tax-rate', '7'];
+      return runPurser(
+        'create-organisation',
+        '--name',
+        organisationName,
+        '--admin-email',
+        adminEmail,
+        ...options,
+      );
+    },
 
     /** Runs `requestCode`, and resolves to the code that `email` then receives. */
     async receiveSignInCode(email, requestCode) {
@@ -67,7 +91,7 @@ export async function startTestServer({ template, env: extraEnv, apiArgs } = {})
     },
 
     async stop() {
-      await Promise.all(Object.values(this.processes).map((child) => child.stop()));
+      await Promise.all(Object.values(processes).map((child) => child.stop()));
       await Promise.all([
         mailSink.stop(),
         dropDatabase(name),

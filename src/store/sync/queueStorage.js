@@ -1,7 +1,8 @@
 import { createStorageArea } from './storage';
 import { groupBy, sortBy } from '../../utils/collections';
 
-export const QUEUE_FORMAT_VERSION = 1;
+/** The function at index `n` converts a stored change from format version `n + 1` to `n + 2`. */
+const QUEUE_MIGRATIONS = [];
 
 function groupByBatch(changes) {
   return groupBy(changes, (change) => String(change.batchNumber));
@@ -15,17 +16,20 @@ function isSameBatch(first, second) {
  * Stores each batch of changes as one entry. A batch is therefore written whole or not at all, and a long
  * queue neither slows down the next write nor outgrows the size that Android can read back.
  */
-export function createQueueStorage(storage, membershipId) {
+export function createQueueStorage(storage, membershipId, migrations = QUEUE_MIGRATIONS) {
   const area = createStorageArea(storage, membershipId, 'queue');
+  const formatVersion = migrations.length + 1;
 
   return {
     async readChanges() {
       const entries = sortBy(await area.readAllEntries(), ([key]) => Number(key));
       return entries.flatMap(([key, batch]) => {
-        if (batch.formatVersion !== QUEUE_FORMAT_VERSION) {
+        if (!(batch.formatVersion <= formatVersion)) {
           throw new Error(`Queue batch ${key} has the unknown formatVersion ${batch.formatVersion}`);
         }
-        return batch.changes;
+        return migrations
+          .slice(batch.formatVersion - 1)
+          .reduce((changes, migrate) => changes.map(migrate), batch.changes);
       });
     },
 
@@ -34,9 +38,7 @@ export function createQueueStorage(storage, membershipId) {
       const changedBatches = [...groupByBatch(changes)].filter(
         ([key, batch]) => !isSameBatch(previousBatches.get(key), batch),
       );
-      await area.writeEntries(
-        changedBatches.map(([key, batch]) => [key, { formatVersion: QUEUE_FORMAT_VERSION, changes: batch }]),
-      );
+      await area.writeEntries(changedBatches.map(([key, batch]) => [key, { formatVersion, changes: batch }]));
       return changedBatches.length;
     },
 
