@@ -57,7 +57,12 @@ def build_message(email: Email, message_key: str | None) -> EmailMessage:
     if email.reply_to:
         message["Reply-To"] = email.reply_to
     message.set_content(templates.get_template("email.txt").render(email=email))
-    message.add_alternative(templates.get_template("email.html").render(email=email), subtype="html")
+    logo = email.brand.logo_png
+    logo_id = f"logo@{sender_domain}" if logo else None
+    html = templates.get_template("email.html").render(email=email, logo_id=logo_id)
+    message.add_alternative(html, subtype="html")
+    if logo and (html_part := message.get_body(["html"])):
+        html_part.add_related(logo, "image", "png", cid=f"<{logo_id}>")
     for attachment in email.attachments:
         main_type, subtype = attachment.content_type.split("/")
         message.add_attachment(attachment.content, main_type, subtype, filename=attachment.file_name)

@@ -13,6 +13,7 @@ RULE_COLOR = "#E1E8F0"
 HEADING_FILL_COLOR = "#F4F7FB"
 MARGIN_MILLIMETRES = 14
 HEADER_HEIGHT_MILLIMETRES = 24
+LOGO_MILLIMETRES = 16
 
 
 class BrandedPdf(FPDF):
@@ -42,7 +43,11 @@ class BrandedPdf(FPDF):
             self.rect(0, 0, self.w, HEADER_HEIGHT_MILLIMETRES, style="F")
             self.set_font(style="B", size=14)
             self.set_y(6)
-            self.cell(0, 7, " ".join(self.brand.name.split()), new_x="LMARGIN", new_y="NEXT")
+            if logo := self.brand.logo_png:
+                logo_y = (HEADER_HEIGHT_MILLIMETRES - LOGO_MILLIMETRES) / 2
+                self.image(logo, self.l_margin, logo_y, LOGO_MILLIMETRES, LOGO_MILLIMETRES)
+                self.set_x(self.l_margin + LOGO_MILLIMETRES + 3)
+            self.cell(0, 7, " ".join(self.brand.name.split()), new_x="LEFT", new_y="NEXT")
             self.set_font(style="", size=10.5)
             self.cell(0, 6, self.heading)
         self.set_y(HEADER_HEIGHT_MILLIMETRES + 8)

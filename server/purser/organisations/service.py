@@ -6,8 +6,8 @@ from sqlalchemy.orm import Session
 
 from purser.core.branding import Brand
 from purser.core.clock import get_current_time
-from purser.core.file_storage import IMAGE_TYPES
-from purser.organisations.attachments import attach_file
+from purser.core.file_storage import IMAGE_TYPES, get_storage_path
+from purser.organisations.attachments import attach_file, parse_file_id
 from purser.organisations.context import TenantContext, WriteContext, lock_organisation
 from purser.organisations.master_data import create_master_record, update_master_record
 from purser.organisations.memberships import get_or_create_user
@@ -56,7 +56,10 @@ def create_organisation(session: Session, settings: NewOrganisation) -> TenantCo
 
 
 def build_brand(context: TenantContext) -> Brand:
-    return Brand(name=context.organisation.name, color=context.organisation.brand_color)
+    organisation = context.organisation
+    logo_url = organisation.brand_logo_url
+    logo_path = get_storage_path(context.org_id, parse_file_id(logo_url)) if logo_url else None
+    return Brand(name=organisation.name, color=organisation.brand_color, logo_path=logo_path)
 
 
 def update_organisation(context: WriteContext, org_id: UUID, edit: OrganisationEdit) -> Organisation:

@@ -33,7 +33,7 @@ const SUBJECT_REFERENCES = {
 
 /** Names what a queued change is about. Its title is the text `changes.<entity>.<op>`. */
 export function getChangeSubject({ payload = {} }, getDocument) {
-  if (payload.name) return payload.name;
+  if (payload.name ?? payload.displayName) return payload.name ?? payload.displayName;
   const document = Object.entries(SUBJECT_REFERENCES)
     .map(([field, collection]) => getDocument(collection, payload[field]))
     .find(Boolean);

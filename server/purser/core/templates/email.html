@@ -4,6 +4,9 @@
     <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width: 560px; background: #ffffff; border-radius: 16px; overflow: hidden">
       <tr>
         <td style="padding: 20px 28px; background: {{ email.brand.color }}; color: {{ email.brand.text_color }}; font-size: 18px; font-weight: bold">
+          {% if logo_id %}
+          <img src="cid:{{ logo_id }}" alt="" width="44" height="44" style="margin-right: 12px; border-radius: 12px; vertical-align: middle" />
+          {% endif %}
           {{ email.brand.name }}
         </td>
       </tr>
