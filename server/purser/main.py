@@ -33,7 +33,6 @@ from purser.sync.files import router as files_router
 from purser.sync.live import VersionHub
 from purser.sync.rest import router as rest_router
 from purser.sync.router import router as sync_router
-from purser.transfers.router import router as transfers_router
 
 MAX_REQUEST_BYTES = 8 * 1024 * 1024
 GZIP_LEVEL = 3
@@ -50,7 +49,6 @@ ROUTERS = [
     stock_router,
     suppliers_router,
     receipts_router,
-    transfers_router,
     counts_router,
     invoices_router,
     stock_reports_router,

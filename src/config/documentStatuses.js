@@ -6,6 +6,7 @@ export const TRANSFER_STATUS_TONES = {
   requested: 'accent',
   approved: 'primary',
   booked: 'success',
+  cancelled: 'secondary',
   rejected: 'danger',
 };
 

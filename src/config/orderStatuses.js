@@ -24,7 +24,9 @@ export const ORDER_EVENT_KINDS = {
   closed: { icon: 'archive-outline', tone: 'secondary' },
   confirmed: { icon: 'calendar-check-outline', tone: 'success' },
   deliveryNoteAdded: { icon: 'file-document-outline', tone: 'primary' },
+  deliveryNoteRemoved: { icon: 'file-remove-outline', tone: 'secondary' },
   partlyReceived: { icon: 'truck-delivery-outline', tone: 'accent' },
+  nothingReceived: { icon: 'truck-remove-outline', tone: 'danger' },
   received: { icon: 'truck-check-outline', tone: 'success' },
   receiptReversed: { icon: 'undo-variant', tone: 'warning' },
 };

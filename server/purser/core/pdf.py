@@ -1,8 +1,10 @@
 """An A4 page with the organisation's header and a page footer."""
 
 from pathlib import Path
+from typing import cast
 
 from fpdf import FPDF, FontFace
+from fpdf.fonts import TTFFont
 
 from purser.core.branding import Brand
 
@@ -29,14 +31,20 @@ class BrandedPdf(FPDF):
         self.alias_nb_pages("")
         self.add_font("Jakarta", "", FONT_DIRECTORY / "PlusJakartaSans_400Regular.ttf")
         self.add_font("Jakarta", "B", FONT_DIRECTORY / "PlusJakartaSans_700Bold.ttf")
-        # Plus Jakarta Sans has Latin script only.
-        self.add_font("DejaVu", "", FONT_DIRECTORY / "DejaVuSans.ttf")
-        self.set_fallback_fonts(["DejaVu"], exact_match=False)
         self.set_margins(MARGIN_MILLIMETRES, MARGIN_MILLIMETRES)
         self.set_font("Jakarta", size=9.5)
         self.set_text_color(TEXT_COLOR)
         self.set_draw_color(RULE_COLOR)
         self.add_page()
+
+    def normalize_text(self, text: str) -> str:
+        """Called for all text. Loads the large fallback font only for a script that the main font lacks."""
+        main_font = cast(TTFFont, self.fonts["jakarta"])
+        needs_fallback = any(ord(character) not in main_font.cmap for character in "".join(text.split()))
+        if needs_fallback and "dejavu" not in self.fonts:
+            self.add_font("DejaVu", "", FONT_DIRECTORY / "DejaVuSans.ttf")
+            self.set_fallback_fonts(["DejaVu"], exact_match=False)
+        return super().normalize_text(text)
 
     def header(self) -> None:
         with self.local_context(fill_color=self.brand.color, text_color=self.brand.text_color):

@@ -29,6 +29,7 @@ const SUBJECT_REFERENCES = {
   articleId: 'articles',
   supplierId: 'suppliers',
   locationId: 'locations',
+  toLocationId: 'locations',
 };
 
 /** Names what a queued change is about. Its title is the text `changes.<entity>.<op>`. */

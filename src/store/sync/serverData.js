@@ -52,7 +52,7 @@ export const fetchAllItems =
     const items = [];
     let cursor = null;
     do {
-      const page = await workspace.request({ url: buildUrl(path, { ...params, cursor, limit: 1000 }) });
+      const page = await workspace.request({ url: buildUrl(path, { limit: 1000, ...params, cursor }) });
       items.push(...page.items);
       cursor = page.nextCursor;
     } while (cursor);
