@@ -1,2 +1,4 @@
-// STUB
-export const labelRoutes = {};
+import { LabelPreviewScreen } from './LabelPreviewScreen';
+import { LabelPrintScreen } from './LabelPrintScreen';
+
+export const labelRoutes = { LabelPrint: LabelPrintScreen, LabelPreview: LabelPreviewScreen };

@@ -1,0 +1,65 @@
+import Big from 'big.js';
+
+import { roundMoney, sumMoney } from './money';
+import { getCalendarPeriod, shiftPeriod } from './periods';
+import { shiftDate } from '../utils/dates';
+
+const DEFAULT_MONTH_COUNT = 6;
+
+/** The kinds of difference that a count finds, by the sign of their values. See docs/reports.md. */
+export const VARIANCE_SIGNS = { shortfall: -1, surplus: 1, consumption: -1, opening: 1 };
+
+/** The current month and those before it. */
+export function getDefaultVariancePeriod(today) {
+  let month = getCalendarPeriod('month', today);
+  const { endDate } = month;
+  for (let index = 1; index < DEFAULT_MONTH_COUNT; index += 1) month = shiftPeriod(month, -1);
+  return { kind: 'custom', startDate: month.startDate, endDate };
+}
+
+/** Splits `period` at the boundaries of `interval`, which is 'day' or a calendar period's kind. */
+export function splitPeriod(period, interval) {
+  const ranges = [];
+  let { startDate } = period;
+  while (startDate <= period.endDate) {
+    const intervalEnd = interval === 'day' ? startDate : getCalendarPeriod(interval, startDate).endDate;
+    ranges.push({ startDate, endDate: intervalEnd < period.endDate ? intervalEnd : period.endDate });
+    startDate = shiftDate(intervalEnd, 1);
+  }
+  return ranges;
+}
+
+export function filterCountsByDate(counts, { startDate, endDate }) {
+  return counts.filter((count) => startDate <= count.date && count.date <= endDate);
+}
+
+/** The signed value of one `kind` over the `counts` of a variance report. */
+export function sumVariance(counts, kind, currency) {
+  return sumMoney(
+    counts.map((count) => count[kind]),
+    currency,
+  );
+}
+
+/** Converts pieces to the unit in which files state a quantity: the base unit if sold by weight. */
+export function convertToExportQuantity(quantity, { soldByWeight, packSize, piecesPerPack }) {
+  if (quantity === null || !soldByWeight) return quantity;
+  return Big(quantity).times(packSize).div(piecesPerPack).round(6).toFixed();
+}
+
+/** Converts a cost per piece to a cost per unit of `convertToExportQuantity`. */
+export function convertToExportCost(unitCost, { soldByWeight, packSize, piecesPerPack }) {
+  return (soldByWeight ? Big(unitCost).times(piecesPerPack).div(packSize) : Big(unitCost)).round(4).toFixed();
+}
+
+/** The levels that have stock or a minimum or par level, with their `article`, `unitCost` and `value`. */
+export function buildStockLines(levels, getDocument, currency) {
+  return levels.flatMap((level) => {
+    const article = getDocument('articles', level.articleId);
+    const isListed =
+      !Big(level.quantity).eq(0) || (article?.active && (level.minQuantity || level.parQuantity));
+    if (!article || !isListed) return [];
+    const unitCost = level.averageCost ?? '0';
+    return { ...level, article, unitCost, value: roundMoney(Big(level.quantity).times(unitCost), currency) };
+  });
+}
