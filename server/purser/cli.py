@@ -9,13 +9,11 @@ from pydantic import ValidationError
 
 from purser.core.errors import DomainError, describe_validation_errors
 from purser.operations import commands as operation_commands
+from purser.people import commands as people_commands
 from purser.price_lists import commands as price_list_commands
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(operation_commands.app)
-from purser.people import commands as people_commands
-
-app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(people_commands.app)
 app.add_typer(price_list_commands.app)
 

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { radii, spacing, useTheme } from '../theme';
 import { Column, Divider } from './Layout';
@@ -34,6 +35,11 @@ function Cell({ onLayout, index: _index, ...props }) {
   return <View {...props} onLayout={(event) => isMounted.current && onLayout(event)} />;
 }
 
+function KeyboardAwareScroller(props) {
+  const { keyboardOffset } = useContentInsets();
+  return <KeyboardAwareScrollView bottomOffset={keyboardOffset} {...props} />;
+}
+
 /** One row's share of its section's card. */
 function CardSlice({ isFirst, isLast, children }) {
   const { colors } = useTheme();
@@ -56,6 +62,7 @@ function CardSlice({ isFirst, isLast, children }) {
  * A virtualised list of `items`, or of `sections`, which are `{ title, key, items }`. A section's rows are
  * drawn as one card. With `separate`, `renderItem` draws each item's own card. Items that look different
  * set `rowType`, so that only like rows are recycled. `refresh` is the result of `usePullToRefresh`.
+ * `hasInputs` keeps a focused field in a row above the keyboard.
  */
 export function CardList({
   items,
@@ -63,6 +70,7 @@ export function CardList({
   getKey = (item) => item.id,
   renderItem,
   separate = false,
+  hasInputs = false,
   header,
   empty,
   footer,
@@ -98,6 +106,7 @@ export function CardList({
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
       CellRendererComponent={Cell}
+      renderScrollComponent={hasInputs ? KeyboardAwareScroller : undefined}
       ListHeaderComponent={
         header ? (
           <Column gap="md" style={styles.spaced}>

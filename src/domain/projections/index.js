@@ -1,6 +1,6 @@
 // What a screen shows is the replica with the pending changes projected over it. A refusal therefore needs
 // no rollback: the change is simply no longer projected.
-import { createReplicaEditor } from '../replica';
+import { createReplicaEditor, listDocuments } from '../replica';
 import { catalogueProjections } from './catalogue';
 import { countProjections } from './counts';
 import { invoiceProjections } from './invoices';
@@ -36,6 +36,7 @@ export function projectChanges(collections, changes, { membership, organisation 
     membership,
     organisation,
     getDocument: editor.getDocument,
+    listDocuments: (collection) => listDocuments(editor.getCollections(), collection),
     putDocument: (collection, document) => editor.putDocument(collection, { ...document, isPending: true }),
     removeDocument: editor.removeDocument,
   };
