@@ -13,6 +13,7 @@ from purser.orders.schemas import CartUpdate
 from purser.organisations.context import WriteContext
 from purser.organisations.models import CostCentre, Location
 from purser.organisations.records import find_record, get_record, require_records
+from purser.punch_out.items import get_shop_items_by_id
 
 SELECT_ORDERED_LINE_IDS = select(OrderLine.id).where(
     OrderLine.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
@@ -32,7 +33,8 @@ def update_cart(context: WriteContext, cart_id: UUID, payload: CartUpdate) -> Ca
         get_record(context, CostCentre, payload.cost_centre_id)
     if payload.location_id:
         get_record(context, Location, payload.location_id)
-    require_records(context, Article, (line.article_id for line in payload.lines))
+    require_records(context, Article, (line.article_id for line in payload.lines if line.article_id))
+    get_shop_items_by_id(context, (line.shop_item_id for line in payload.lines if line.shop_item_id))
     require_records(context, Supplier, (delivery.supplier_id for delivery in payload.deliveries))
     ordered_ids = find_ordered_line_ids(context, (line.id for line in payload.lines))
 

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from purser.core.database import Base
 from purser.organisations.models import ReplicatedRecord, create_sync_index
+from purser.punch_out.models import ShopItem
 
 SPEND_KEY = ("org_id", "month", "location_id", "cost_centre_id", "supplier_id", "category_id", "article_id")
 
@@ -46,9 +47,12 @@ class OrderLine(Base):
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
     position: Mapped[int]
     article_id: Mapped[UUID | None] = mapped_column(ForeignKey("articles.id"))
+    # Set instead of `article_id` for a punch-out line.
+    shop_item_id: Mapped[UUID | None] = mapped_column(ForeignKey(ShopItem.id))
     category_id: Mapped[UUID | None]
     name: Mapped[str]
     sku: Mapped[str]
+    description: Mapped[str] = mapped_column(default="", server_default="")
     unit: Mapped[str]
     pack_size: Mapped[Decimal]
     pack_label: Mapped[str]
@@ -63,6 +67,8 @@ class OrderLine(Base):
     note: Mapped[str]
     received_qty: Mapped[Decimal]
     received_net: Mapped[Decimal]
+    # The quantity on invoices that are not rejected.
+    invoiced_qty: Mapped[Decimal] = mapped_column(default=Decimal(0), server_default="0")
     # This line's share of `MonthlySpend`; see `spend.py`.
     spend: Mapped[Decimal]
 

@@ -28,10 +28,18 @@ def list_order_details(order: Order, translator: Translator) -> list[tuple[str, 
     return [(translator.translate(key), value) for key, value in values.items() if value]
 
 
+def format_pack(line: OrderLine, translator: Translator) -> str:
+    """Without a pack label, name the unit, unless the quantity counts single pieces."""
+    if line.pack_label or (line.unit == "piece" and line.pack_size == 1):
+        return line.pack_label
+    unit = translator.translate("order.pieces") if line.unit == "piece" else line.unit
+    return f"{translator.format_number(line.pack_size)} {unit}"
+
+
 def format_line_cells(line: OrderLine, translator: Translator, currency: str) -> list[str]:
     return [
         line.sku,
-        " ".join(" · ".join(filter(None, [line.name, line.pack_label])).split()),
+        " ".join(" · ".join(filter(None, [line.name, format_pack(line, translator)])).split()),
         translator.format_number(line.quantity),
         translator.format_money(line.unit_price, currency),
         f"{translator.format_number(line.tax_rate)}%",
@@ -59,16 +67,18 @@ def draw_lines(pdf: BrandedPdf, order: Order, translator: Translator, currency: 
         padding=(2, 1.5),
     ) as table:
         table.row([translator.translate(f"order.{name}") for name in LINE_COLUMN_WIDTHS])
-        for line in order.lines:
+        # A line with quantity 0 is a substitute that a goods receipt added.
+        for line in (line for line in order.lines if line.quantity):
             table.row(format_line_cells(line, translator, currency))
-            for note_part in textwrap.wrap(line.note, NOTE_ROW_LENGTH):
+            notes = (line.description, line.note)
+            for note_part in (part for note in notes for part in textwrap.wrap(note, NOTE_ROW_LENGTH)):
                 row = table.row([""])
                 row.cell(note_part, colspan=5, style=FontFace(color=SECONDARY_TEXT_COLOR))
     pdf.ln(4)
 
 
 def draw_totals(pdf: BrandedPdf, order: Order, translator: Translator, currency: str) -> None:
-    totals = calculate_order_totals(order.lines, currency)
+    totals = calculate_order_totals((line for line in order.lines if line.quantity), currency)
     subtotals = [(translator.translate("order.net"), totals.net)] + [
         (translator.translate("order.taxAtRate", rate=translator.format_number(rate)), tax)
         for rate, tax in totals.tax_by_rate.items()

@@ -1,4 +1,4 @@
-"""Builds order lines at today's prices."""
+"""Builds order lines at today's catalogue prices, or at the prices of a shop's basket."""
 
 from decimal import Decimal
 from typing import Any
@@ -13,12 +13,23 @@ from purser.core.errors import NotFoundError
 from purser.orders.errors import ArticleInactiveError, ArticleSupplierMismatchError, ArticleUnpricedError
 from purser.orders.models import OrderLine
 from purser.orders.schemas import OrderLineInput
-from purser.organisations.context import TenantContext
+from purser.organisations.context import MemberContext
+from purser.punch_out.errors import ShopItemExpiredError
+from purser.punch_out.items import get_shop_items_by_id
 
 SNAPSHOT_COLUMNS = (
     "category_id", "name", "sku", "unit", "pack_size", "pack_label", "pieces_per_pack", "sold_by_weight",
     "storage_class", "tax_rate",
 )  # fmt: skip
+SHOP_ITEM_COLUMNS = ("name", "sku", "description", "unit", "pack_size", "tax_rate", "unit_price")
+# What OCI does not tell.
+SHOP_ITEM_DEFAULTS = {
+    "category_id": None,
+    "pack_label": "",
+    "pieces_per_pack": 1,
+    "sold_by_weight": False,
+    "storage_class": "ambient",
+}
 
 SELECT_PRICED_ARTICLES = select(
     Article.id,
@@ -27,6 +38,9 @@ SELECT_PRICED_ARTICLES = select(
     *(Article.__table__.c[name] for name in SNAPSHOT_COLUMNS),
     select_price_on(bindparam("today", type_=Date)).label("unit_price"),
 ).where(Article.id == any_(bindparam("ids", type_=ARRAY(Uuid))), Article.org_id == bindparam("org_id"))
+
+# The `OrderLine` values that come from an article or a shop item, by column name.
+Snapshot = dict[str, Any]
 
 
 def require_orderable(article: Row[*tuple[Any, ...]], supplier_id: UUID) -> None:
@@ -38,29 +52,47 @@ def require_orderable(article: Row[*tuple[Any, ...]], supplier_id: UUID) -> None
         raise ArticleUnpricedError(name=article.name, articleId=str(article.id))
 
 
-def price_lines(context: TenantContext, supplier_id: UUID, inputs: list[OrderLineInput]) -> list[OrderLine]:
-    parameters = {
-        "ids": [line.article_id for line in inputs],
-        "org_id": context.org_id,
-        "today": context.today,
-    }
-    articles = {
-        row.id: row for row in context.session.connection().execute(SELECT_PRICED_ARTICLES, parameters)
-    }
-    lines = []
-    for line in inputs:
-        article = articles.get(line.article_id)
+def load_article_snapshots(
+    context: MemberContext, supplier_id: UUID, ids: list[UUID]
+) -> dict[UUID, Snapshot]:
+    parameters = {"ids": ids, "org_id": context.org_id, "today": context.today}
+    rows = context.session.connection().execute(SELECT_PRICED_ARTICLES, parameters).all()
+    articles = {row.id: row for row in rows}
+    snapshots = {}
+    for article_id in ids:
+        article = articles.get(article_id)
         if article is None:
-            raise NotFoundError(entity="article", id=str(line.article_id))
+            raise NotFoundError(entity="article", id=str(article_id))
         require_orderable(article, supplier_id)
-        lines.append(
-            OrderLine(
-                **line.get_field_values(),
-                **{name: getattr(article, name) for name in SNAPSHOT_COLUMNS},
-                unit_price=article.unit_price,
-                received_qty=Decimal(0),
-                received_net=Decimal(0),
-                spend=Decimal(0),
-            )
+        snapshot = {name: getattr(article, name) for name in (*SNAPSHOT_COLUMNS, "unit_price")}
+        snapshots[article_id] = snapshot | {"description": ""}
+    return snapshots
+
+
+def load_shop_snapshots(context: MemberContext, supplier_id: UUID, ids: list[UUID]) -> dict[UUID, Snapshot]:
+    snapshots = {}
+    for item_id, item in get_shop_items_by_id(context, ids).items():
+        if item.supplier_id != supplier_id:
+            raise ArticleSupplierMismatchError(name=item.name, articleId=str(item_id))
+        if item.expires_at <= context.now:
+            raise ShopItemExpiredError(name=item.name, shopItemId=str(item_id))
+        snapshots[item_id] = SHOP_ITEM_DEFAULTS | {name: getattr(item, name) for name in SHOP_ITEM_COLUMNS}
+    return snapshots
+
+
+def price_lines(context: MemberContext, supplier_id: UUID, inputs: list[OrderLineInput]) -> list[OrderLine]:
+    article_ids = [line.article_id for line in inputs if line.article_id]
+    shop_item_ids = [line.shop_item_id for line in inputs if line.shop_item_id]
+    snapshots: dict[UUID | None, Snapshot] = {}
+    snapshots.update(load_article_snapshots(context, supplier_id, article_ids).items())
+    snapshots.update(load_shop_snapshots(context, supplier_id, shop_item_ids).items())
+    return [
+        OrderLine(
+            **line.get_field_values(),
+            **snapshots[line.article_id or line.shop_item_id],
+            received_qty=Decimal(0),
+            received_net=Decimal(0),
+            spend=Decimal(0),
         )
-    return lines
+        for line in inputs
+    ]

@@ -1,8 +1,8 @@
 from datetime import date, datetime
-from typing import Annotated, Any, Literal, TypeVar
+from typing import Annotated, Any, Literal, Self, TypeVar
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, model_validator
 
 from purser.catalogue.schemas import StorageClass
 from purser.core.schemas import (
@@ -32,7 +32,23 @@ class LineInput(RequestModel):
     note: Note = ""
 
 
-LineT = TypeVar("LineT", bound=LineInput)
+class PurchaseLine(RequestModel):
+    """A line of a cart or an order. It names either a catalogue article or an item of a shop's basket."""
+
+    id: UUID
+    article_id: UUID | None = None
+    shop_item_id: UUID | None = None
+    quantity: Quantity
+    note: Note = ""
+
+    @model_validator(mode="after")
+    def require_one_source(self) -> Self:
+        if (self.article_id is None) == (self.shop_item_id is None):
+            raise ValueError("exactly one of articleId and shopItemId must be set")
+        return self
+
+
+LineT = TypeVar("LineT", bound=LineInput | PurchaseLine)
 
 
 def require_distinct_ids(lines: list[LineT]) -> list[LineT]:
@@ -41,7 +57,7 @@ def require_distinct_ids(lines: list[LineT]) -> list[LineT]:
     return lines
 
 
-class CartLine(LineInput):
+class CartLine(PurchaseLine):
     price_at_add: UnitPrice | None = None
 
 
@@ -87,7 +103,7 @@ class OrderListDocument(ApiModel):
     lines: list[LineInput]
 
 
-class OrderLineInput(LineInput):
+class OrderLineInput(PurchaseLine):
     expected_unit_price: UnitPrice | None = Field(
         None, description="The price shown; the server sets the price."
     )
@@ -126,8 +142,10 @@ class OrderClosureCreate(OrderAction):
 class OrderLineDocument(ApiModel):
     id: UUID
     article_id: UUID | None
+    shop_item_id: UUID | None
     name: str
     sku: str
+    description: str
     unit: str
     pack_size: DecimalString
     pack_label: str
@@ -139,6 +157,8 @@ class OrderLineDocument(ApiModel):
     unit_price: DecimalString
     expected_unit_price: DecimalString | None
     received_qty: DecimalString
+    received_net: DecimalString
+    invoiced_qty: DecimalString
     note: str
 
 

@@ -122,28 +122,34 @@ def require_open(order: Order) -> None:
 
 
 def close_order(context: WriteContext, closure_id: UUID, payload: OrderClosureCreate) -> Order:
-    """Close what is outstanding of a sent order, keep its status, and tell the other side."""
     context.require_role("requester", "approver", "supplier")
     order = get_visible_order(context, payload.order_id)
-    is_requester = order.requester_id == context.member.user_id
-    if not is_requester and not context.member.has_role("approver", "supplier"):
+    if order.requester_id != context.member.user_id and not context.member.has_role("approver", "supplier"):
         raise errors.NotRequesterError(number=order.number)
     require_open(order)
+    close_remainder(context, order, payload.reason, event_id=closure_id)
+    return order
+
+
+def close_remainder(
+    context: WriteContext, order: Order, reason: str, *, event_id: UUID | None = None
+) -> None:
+    """Close what is outstanding of an open order, keep its status, and tell the other side."""
+    is_declined = context.member.has_role("supplier")
     order.closed_at = context.now
-    add_event(context, order, "closed", event_id=closure_id, comment=payload.reason)
+    add_event(context, order, "closed", event_id=event_id, comment=reason, isDeclined=is_declined)
     update_spend(context, order)
 
-    params = {"name": context.member.display_name, "text": payload.reason}
-    if not is_requester:
-        notify_requester(context, "orderClosed", order, **params)
-    if not context.member.has_role("supplier"):
+    params = {"name": context.member.display_name, "text": reason}
+    if order.requester_id != context.member.user_id:
+        notify_requester(context, "orderDeclined" if is_declined else "orderClosed", order, **params)
+    if not is_declined:
         notify_about_order(context, list_supplier_users(context, order), "orderClosed", order, **params)
         supplier = get_record(context, Supplier, order.supplier_id)
         if supplier.email:
             queue_email(
                 context, ORDER_CLOSED_EMAIL, order.id, recipient=supplier.email, language=supplier.language
             )
-    return order
 
 
 def resend_order_email(context: WriteContext, resend_id: UUID, payload: OrderAction) -> Order:
