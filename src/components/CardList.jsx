@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
+import { createContext, use, useLayoutEffect, useRef } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -21,18 +21,12 @@ function flattenSections(sections, getKey) {
   ]);
 }
 
-/** FlashList throws if a cell reports its layout after the list has shrunk, so a removed cell must not. */
-function Cell({ onLayout, index: _index, ...props }) {
-  const isMounted = useRef(false);
+const EntryCountContext = createContext(null);
 
-  useLayoutEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
-
-  return <View {...props} onLayout={(event) => isMounted.current && onLayout(event)} />;
+/** FlashList throws if a cell reports its layout after the list has shrunk below the cell's index. */
+function Cell({ onLayout, index, ...props }) {
+  const entryCountRef = use(EntryCountContext);
+  return <View {...props} onLayout={(event) => index < entryCountRef.current && onLayout(event)} />;
 }
 
 function KeyboardAwareScroller(props) {
@@ -80,6 +74,12 @@ export function CardList({
 }) {
   const { colors } = useTheme();
   const { paddingBottom } = useContentInsets();
+  const entries = flattenSections(sections, getKey);
+  const entryCountRef = useRef(0);
+
+  useLayoutEffect(() => {
+    entryCountRef.current = entries.length;
+  }, [entries.length]);
 
   function renderEntry({ item: entry }) {
     if (entry.type === 'title') {
@@ -99,34 +99,36 @@ export function CardList({
   }
 
   return (
-    <FlashList
-      ref={ref}
-      data={flattenSections(sections, getKey)}
-      keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
-      renderItem={renderEntry}
-      CellRendererComponent={Cell}
-      renderScrollComponent={hasInputs ? KeyboardAwareScroller : undefined}
-      ListHeaderComponent={
-        header ? (
-          <Column gap="md" style={styles.spaced}>
-            {header}
-          </Column>
-        ) : null
-      }
-      ListEmptyComponent={empty}
-      ListFooterComponent={footer ? <Column gap="md">{footer}</Column> : null}
-      refreshControl={
-        refresh && <RefreshControl {...refresh} tintColor={colors.primary} colors={[colors.primary]} />
-      }
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      // On by default, which would keep new items at the top out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom }}
-    />
+    <EntryCountContext value={entryCountRef}>
+      <FlashList
+        ref={ref}
+        data={entries}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.type}
+        renderItem={renderEntry}
+        CellRendererComponent={Cell}
+        renderScrollComponent={hasInputs ? KeyboardAwareScroller : undefined}
+        ListHeaderComponent={
+          header ? (
+            <Column gap="md" style={styles.spaced}>
+              {header}
+            </Column>
+          ) : null
+        }
+        ListEmptyComponent={empty}
+        ListFooterComponent={footer ? <Column gap="md">{footer}</Column> : null}
+        refreshControl={
+          refresh && <RefreshControl {...refresh} tintColor={colors.primary} colors={[colors.primary]} />
+        }
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        // On by default, which would keep new items at the top out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom }}
+      />
+    </EntryCountContext>
   );
 }
 
