@@ -6,8 +6,8 @@ import { shiftDate } from '../utils/dates';
 
 const DEFAULT_MONTH_COUNT = 6;
 
-/** The kinds of difference that a count finds, by the sign of their values. See docs/reports.md. */
-export const VARIANCE_SIGNS = { shortfall: -1, surplus: 1, consumption: -1, opening: 1 };
+/** The kinds of difference that a count finds. The values of a shortfall and of consumption are negative. */
+export const VARIANCE_KINDS = ['shortfall', 'consumption', 'surplus', 'opening'];
 
 /** The current month and those before it. */
 export function getDefaultVariancePeriod(today) {

@@ -1,2 +1,4 @@
-// STUB
-export const stockReportRoutes = {};
+import { CountVarianceScreen } from './CountVarianceScreen';
+import { StockReportsScreen } from './StockReportsScreen';
+
+export const stockReportRoutes = { StockReports: StockReportsScreen, CountVariance: CountVarianceScreen };

@@ -1,2 +1,3 @@
-// STUB
-export const temperatureLogRoutes = {};
+import { TemperatureLogScreen } from './TemperatureLogScreen';
+
+export const temperatureLogRoutes = { TemperatureLog: TemperatureLogScreen };

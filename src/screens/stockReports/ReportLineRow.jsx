@@ -1,0 +1,24 @@
+import { ListRow, RowAmount } from '../../components/ListRow';
+import { useDocument } from '../../hooks/useDocuments';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useFormat } from '../../i18n/format';
+import { joinDetails } from '../../utils/text';
+import { ArticleTile } from '../catalogue/ArticleTile';
+
+/** A `line` of a stock report, which opens its article. `note` is a further line of text. */
+export function ReportLineRow({ line, quantityText, note, amountColor }) {
+  const { formatMoney } = useFormat();
+  const openScreen = useOpenScreen();
+  const isNarrow = useIsNarrow();
+  const location = useDocument('locations', line.locationId);
+  return (
+    <ListRow
+      leading={isNarrow ? null : <ArticleTile article={line} />}
+      title={line.name}
+      subtitle={[joinDetails(quantityText, location?.name), note].filter(Boolean).join('\n')}
+      trailing={<RowAmount amount={formatMoney(line.value)} color={amountColor} />}
+      onPress={() => openScreen('Article', { articleId: line.articleId })}
+    />
+  );
+}

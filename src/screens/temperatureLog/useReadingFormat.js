@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../i18n/format';
+import { joinDetails } from '../../utils/text';
+
+export function useReadingFormat() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  return {
+    formatTemperature: (value) => `${formatNumber(value).replace('-', '−')}\u00a0°C`,
+
+    formatSource: ({ source, deviceName }) =>
+      source === 'bluetooth' ? (deviceName ?? t('temperatureLog.probe')) : t('temperatureLog.manual'),
+
+    /** What became of the goods, if they were not simply accepted. */
+    formatOutcome: ({ qty, isReversed }) =>
+      joinDetails(
+        Number(qty) === 0 && t('temperatureLog.refused'),
+        isReversed && t('temperatureLog.reversed'),
+      ),
+  };
+}
