@@ -10,20 +10,25 @@ import { useHasRole } from '../../hooks/useDocuments';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { selectHasReplica } from '../../store/selectors';
 import { CatalogueProgress } from '../catalogue/CatalogueProgress';
+import { EditConflictsNotice } from '../masterData/EditConflictsNotice';
+import { SetUpChecklist } from '../masterData/SetUpChecklist';
 import { RefusedChangesNotice } from '../settings/RefusedChangesNotice';
 
 export function DashboardScreen() {
   const refresh = usePullToRefresh();
   const isRequester = useHasRole('requester');
+  const isAdmin = useHasRole('admin');
   const hasReplica = useSelector(selectHasReplica);
 
   return (
     <Screen topColor="brand" header={<DashboardHeader />}>
       <ScrollBody refresh={refresh}>
         <RefusedChangesNotice />
+        <EditConflictsNotice />
         <CatalogueProgress />
         {hasReplica ? (
           <>
+            {isAdmin ? <SetUpChecklist /> : null}
             <DashboardTiles />
             <WeeklySpendCard />
             {isRequester ? <OrderAgainCard /> : null}
