@@ -7,6 +7,7 @@ from sqlalchemy import func, update
 
 from purser.catalogue.errors import UnknownUnitError
 from purser.catalogue.models import BUILT_IN_UNITS, Article, Category, Supplier, Unit
+from purser.catalogue.piece_size import require_stable_piece_size
 from purser.catalogue.prices import add_price
 from purser.catalogue.schemas import ArticleCreate, ArticleEdit, CategoryEdit, SupplierEdit, UnitEdit
 from purser.core.file_storage import IMAGE_TYPES
@@ -127,6 +128,9 @@ def update_article(context: WriteContext, article_id: UUID, edit: ArticleEdit) -
     context.require_role("admin")
     article = get_record(context, Article, article_id)
     validate_article(context, article_id, edit)
+    require_stable_piece_size(
+        context, article, pack_size=edit.pack_size, pieces_per_pack=edit.pieces_per_pack
+    )
     attach_photo(context, article, edit)
     update_master_record(context, article, edit, **derive_article_columns(context, edit))
     return article
