@@ -1,4 +1,4 @@
-// `npm run dev`: the API, the worker, a mail sink, Metro for the phone, and the browser preview.
+// `npm run dev`: the API, the worker, a mail sink, an OCI shop, Metro for the phone, and the browser preview.
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
@@ -8,6 +8,7 @@ import { startMetro } from './environment/metro';
 import { buildServerEnv, loadDemoData, migrateDatabase, startApi, startWorker } from './environment/server';
 import { DEV_DIRECTORY, settings } from './environment/settings';
 import { createLogger, superviseProcesses } from './environment/supervisor';
+import { startShop } from './shop/server';
 
 const DATABASE_NAME = 'purser_dev';
 
@@ -27,7 +28,9 @@ superviseProcesses(async (children) => {
   if (!(await hasDatabase(DATABASE_NAME))) await createDatabase(DATABASE_NAME);
   mkdirSync(fileDirectory, { recursive: true });
   const mailSink = await startMailSink({ port: Number(settings.DEV_SMTP_PORT), onMessage: printMessage });
+  const shop = await startShop({ host: settings.DEV_HOST, port: Number(settings.DEV_SHOP_PORT) });
   const env = {
+    DEV_SHOP_URL: shop.url,
     ...buildServerEnv({ name: DATABASE_NAME, apiUrl, smtpUrl: mailSink.url, fileDirectory }),
     CORS_ORIGINS: previewUrl,
   };
@@ -63,6 +66,7 @@ superviseProcesses(async (children) => {
 API               ${apiUrl}
 Phone (Metro)     http://${settings.DEV_HOST}:${settings.DEV_METRO_PORT}
 Browser preview   ${previewUrl}
+OCI shop          ${shop.url} (open it from the catalogue)
 
 Test logins. Their sign-in codes are printed here.
 ${logins}`);

@@ -5,6 +5,7 @@ import { scheduleDelivery } from './delivery';
 import { calculateOrderTotals } from './money';
 import { findUnitPrice } from './prices';
 import { addQuantity, isPositive } from './quantity';
+import { findShopPrice } from './shopBaskets';
 import { groupBy } from '../utils/collections';
 
 /** @typedef {import('../api/schema').components['schemas']['CartUpdate']} Cart */
@@ -14,30 +15,42 @@ export const MAX_ORDER_LINE_COUNT = 500;
 /** @type {Cart} */
 export const EMPTY_CART = { costCentreId: null, locationId: null, lines: [], deliveries: [] };
 
-export function findCartLine(cart, articleId) {
-  return cart.lines.find((line) => line.articleId === articleId);
+/** A line names either a catalogue article or an item of a shop's basket. */
+function getProductReference({ articleId, shopItemId }) {
+  return shopItemId ? { articleId: null, shopItemId } : { articleId };
 }
 
-/** Sets the quantity and other fields of an article's line. Adds the line if needed, and removes it at 0. */
-export function setCartLine(cart, { articleId, quantity, priceAtAdd = null, note }, createId) {
-  const existingLine = findCartLine(cart, articleId);
+const getProductId = (line) => line.articleId ?? line.shopItemId;
+
+/** `productId` is the id of an article or a shop item. */
+export function findCartLine(cart, productId) {
+  return cart.lines.find((line) => getProductId(line) === productId);
+}
+
+/** Sets the quantity and other fields of a product's line. Adds the line if needed, and removes it at 0. */
+export function setCartLine(cart, { quantity, priceAtAdd = null, note, ...product }, createId) {
+  const existingLine = findCartLine(cart, getProductId(product));
   if (!isPositive(quantity)) {
     return { ...cart, lines: cart.lines.filter((line) => line !== existingLine) };
   }
   if (!existingLine) {
-    return {
-      ...cart,
-      lines: [...cart.lines, { id: createId(), articleId, quantity, note: note ?? '', priceAtAdd }],
+    const newLine = {
+      id: createId(),
+      ...getProductReference(product),
+      quantity,
+      note: note ?? '',
+      priceAtAdd,
     };
+    return { ...cart, lines: [...cart.lines, newLine] };
   }
   const updatedLine = { ...existingLine, quantity, note: note ?? existingLine.note };
   return { ...cart, lines: cart.lines.map((line) => (line === existingLine ? updatedLine : line)) };
 }
 
-/** Adds each line's quantity to what the cart already holds of its article. */
+/** Adds each line's quantity to what the cart already holds of its product. */
 export function addCartLines(cart, lines, createId) {
   return lines.reduce((current, line) => {
-    const quantity = addQuantity(findCartLine(current, line.articleId)?.quantity ?? 0, line.quantity);
+    const quantity = addQuantity(findCartLine(current, getProductId(line))?.quantity ?? 0, line.quantity);
     return setCartLine(current, { ...line, quantity, note: line.note || undefined }, createId);
   }, cart);
 }
@@ -81,20 +94,23 @@ function buildGroup(supplierId, lines, cart, context) {
   };
 }
 
+/** Adds the line's `article` or `shopItem`, and its `unitPrice`, which is null if it cannot be ordered. */
+export function priceLine(line, { getDocument, shopItems, today, now }) {
+  const article = getDocument('articles', line.articleId);
+  const shopItem = line.shopItemId ? shopItems.get(line.shopItemId) : undefined;
+  const { supplierId, taxRate } = article ?? shopItem ?? {};
+  const supplier = getDocument('suppliers', supplierId);
+  const unitPrice = shopItem
+    ? findShopPrice(shopItem, supplier, now)
+    : findOrderablePrice(article, supplier, today);
+  return { ...line, article, shopItem, supplierId, taxRate, unitPrice };
+}
+
 /** Splits the cart into one prospective order per supplier, and the lines that cannot be ordered today. */
 export function groupCart(cart, context) {
-  const lines = cart.lines.map((line) => {
-    const article = context.getDocument('articles', line.articleId);
-    const supplier = context.getDocument('suppliers', article?.supplierId);
-    return {
-      ...line,
-      article,
-      taxRate: article?.taxRate,
-      unitPrice: findOrderablePrice(article, supplier, context.today),
-    };
-  });
+  const lines = cart.lines.map((line) => priceLine(line, context));
   const orderableLines = lines.filter((line) => line.unitPrice !== null);
-  const linesBySupplier = groupBy(orderableLines, (line) => line.article.supplierId);
+  const linesBySupplier = groupBy(orderableLines, (line) => line.supplierId);
   return {
     groups: [...linesBySupplier].map(([supplierId, groupLines]) =>
       buildGroup(supplierId, groupLines, cart, context),
@@ -111,12 +127,12 @@ export function buildOrderPayload(group, { costCentreId, locationId }) {
     locationId,
     deliveryDate: group.schedule.deliveryDate,
     note: group.note,
-    lines: group.lines.map(({ id, articleId, quantity, note, unitPrice }) => ({
-      id,
-      articleId,
-      quantity,
-      note,
-      expectedUnitPrice: unitPrice,
+    lines: group.lines.map((line) => ({
+      id: line.id,
+      ...getProductReference(line),
+      quantity: line.quantity,
+      note: line.note,
+      expectedUnitPrice: line.unitPrice,
     })),
   };
 }

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { findOrderablePrice } from './cart';
+import { priceLine } from './cart';
 import { isSameAmount } from './money';
 import { hasRole } from './roles';
 import { sortBy } from '../utils/collections';
@@ -67,25 +67,26 @@ export function buildPurchaseHistory(orders) {
 
 /**
  * Prices the lines of an order or an order list for the cart, at today's prices. Also returns the names
- * of the lines that are left out, and the prices that differ from the lines' own.
+ * of the lines that are left out, and the prices that differ from the lines' own. A shop's line needs the
+ * member's own, unexpired basket. `pricingContext` is that of `priceLine`.
  */
-export function planReorder(sourceLines, { getDocument, today }) {
-  const plan = { lines: [], skippedNames: [], priceChanges: [] };
+export function planReorder(sourceLines, pricingContext) {
+  const plan = { lines: [], skippedNames: [], skippedShopNames: [], priceChanges: [] };
   for (const line of sourceLines) {
-    const article = getDocument('articles', line.articleId);
-    const unitPrice = findOrderablePrice(article, getDocument('suppliers', article?.supplierId), today);
+    const { article, shopItem, unitPrice } = priceLine(line, pricingContext);
     if (unitPrice === null) {
-      plan.skippedNames.push(line.name ?? article?.name ?? '');
+      (line.shopItemId ? plan.skippedShopNames : plan.skippedNames).push(line.name ?? article?.name ?? '');
       continue;
     }
     plan.lines.push({
-      articleId: article.id,
+      articleId: line.articleId,
+      shopItemId: shopItem?.id,
       quantity: line.quantity,
       note: line.note,
       priceAtAdd: unitPrice,
     });
     if (line.unitPrice && !isSameAmount(line.unitPrice, unitPrice)) {
-      plan.priceChanges.push({ name: article.name, previousPrice: line.unitPrice, unitPrice });
+      plan.priceChanges.push({ name: (article ?? shopItem).name, previousPrice: line.unitPrice, unitPrice });
     }
   }
   return plan;

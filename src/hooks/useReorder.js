@@ -10,8 +10,9 @@ export function useReorder() {
   return async (source) => {
     const result = await runAction(reorderLines(source), { haptic: 'success' });
     if (result) {
-      const { skippedNames, priceChanges } = result.value;
-      openScreen('Cart', { reorderReport: { skippedNames, priceChanges } });
+      const { lines, ...report } = result.value;
+      const hasCatalogueLines = lines.some((line) => line.articleId);
+      openScreen('Cart', { reorderReport: { ...report, hasCatalogueLines, supplierId: source.supplierId } });
     }
     return result;
   };

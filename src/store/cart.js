@@ -6,6 +6,7 @@ import * as selectors from './selectors';
 import * as carts from '../domain/cart';
 import { addOrderTotals } from '../domain/money';
 import { planReorder } from '../domain/orders';
+import { indexShopItems } from '../domain/shopBaskets';
 import { memoizeByObject } from '../utils/memoize';
 import { appendBatch } from './sync/queueThunks';
 
@@ -39,24 +40,29 @@ export const selectCartLocation = (state) =>
 export const selectCartCostCentre = (state) =>
   resolveChoice(selectors.selectActiveDocuments(state, 'costCentres'), selectCart(state).costCentreId);
 
+export const selectShopItems = (state) => indexShopItems(selectors.selectDocuments(state, 'shopBaskets'));
+
+const selectPricingContext = createSelector(
+  [selectors.selectDocumentGetter, selectShopItems, selectors.selectToday, selectors.selectNow],
+  (getDocument, shopItems, today, now) => ({ getDocument, shopItems, today, now }),
+);
+
 const selectGroupingContext = createSelector(
   [
-    selectors.selectDocumentGetter,
+    selectPricingContext,
     selectors.selectMembership,
     (state) => selectors.selectDocuments(state, 'memberships'),
     selectors.selectCurrency,
     selectors.selectLocalNow,
-    selectors.selectToday,
     (state) => selectCartLocation(state)?.id,
     selectOpenOrders,
   ],
-  (getDocument, membership, memberships, currency, localNow, today, locationId, openOrders) => ({
-    getDocument,
+  (pricingContext, membership, memberships, currency, localNow, locationId, openOrders) => ({
+    ...pricingContext,
     membership,
     memberships,
     currency,
     localNow,
-    today,
     locationId,
     openOrders,
   }),
@@ -99,6 +105,12 @@ export const setCartQuantity = (article, quantity) => (dispatch, getState) => {
   return dispatch(updateCart((cart, createId) => carts.setCartLine(cart, line, createId)));
 };
 
+/** Sets each line's quantity, instead of adding to it as `addToCart` does. */
+export const setCartLines = (lines) =>
+  updateCart((cart, createId) =>
+    lines.reduce((current, line) => carts.setCartLine(current, line, createId), cart),
+  );
+
 export const addToCart = (lines) => updateCart((cart, createId) => carts.addCartLines(cart, lines, createId));
 export const removeFromCart = (lineIds) => updateCart((cart) => carts.removeCartLines(cart, lineIds));
 
@@ -108,13 +120,6 @@ export const swapCartLine = (line, { article, unitPrice }, quantity) =>
     return carts.addCartLines(carts.removeCartLines(cart, [line.id]), [replacement], createId);
   });
 
-function planFromState(state, lines) {
-  return planReorder(lines, {
-    getDocument: selectors.selectDocumentGetter(state),
-    today: selectors.selectToday(state),
-  });
-}
-
 /**
  * Adds the lines of an order or a list at today's prices. An order also lends its cost centre and location
  * to an empty cart. Resolves to the result of `planReorder`.
@@ -122,7 +127,7 @@ function planFromState(state, lines) {
 export const reorderLines =
   ({ lines, costCentreId, locationId }) =>
   async (dispatch, getState) => {
-    const plan = planFromState(getState(), lines);
+    const plan = planReorder(lines, selectPricingContext(getState()));
     await dispatch(
       updateCart((cart, createId) => {
         const base = cart.lines.length === 0 && locationId ? { ...cart, costCentreId, locationId } : cart;

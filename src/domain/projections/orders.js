@@ -1,6 +1,8 @@
 import { isWithinLimit } from '../approval';
 import { calculateOrderTotals } from '../money';
 import { isAwaitingDelivery } from '../orders';
+import { hasRole } from '../roles';
+import { indexShopItems } from '../shopBaskets';
 
 // `expectedStatus` is the status that the server should give the order when it applies the change.
 
@@ -18,28 +20,43 @@ export function buildOrderEvent(change, view, fields) {
 }
 
 /** Updates the order of an action and adds the action's event, unless `isApplicable(order)` is false. */
-export function projectOrderAction(change, view, { isApplicable, kind, comment = null, fields }) {
+export function projectOrderAction(
+  change,
+  view,
+  { isApplicable, kind, comment = null, details = {}, fields },
+) {
   const order = view.getDocument('orders', change.payload.orderId);
   if (!order || !isApplicable(order) || order.history.some((event) => event.id === change.docId)) return;
-  const event = buildOrderEvent(change, view, { kind, comment, status: fields.status ?? order.status });
+  const event = buildOrderEvent(change, view, {
+    kind,
+    comment,
+    details,
+    status: fields.status ?? order.status,
+  });
   view.putDocument('orders', { ...order, ...fields, history: [...order.history, event] });
 }
 
 function buildOrderLine(line, view) {
-  const article = view.getDocument('articles', line.articleId);
+  const product = line.shopItemId
+    ? indexShopItems(view.listDocuments('shopBaskets')).get(line.shopItemId)
+    : view.getDocument('articles', line.articleId);
   return {
+    shopItemId: null,
     ...line,
-    name: article?.name ?? '',
-    sku: article?.sku ?? '',
-    unit: article?.unit ?? 'piece',
-    packSize: article?.packSize ?? '1',
-    packLabel: article?.packLabel ?? '',
-    piecesPerPack: article?.piecesPerPack ?? 1,
-    soldByWeight: article?.soldByWeight ?? false,
-    storageClass: article?.storageClass ?? 'ambient',
-    taxRate: article?.taxRate ?? view.organisation.defaultTaxRate,
+    name: product?.name ?? '',
+    sku: product?.sku ?? '',
+    description: product?.description ?? '',
+    unit: product?.unit ?? 'piece',
+    packSize: product?.packSize ?? '1',
+    packLabel: product?.packLabel ?? '',
+    piecesPerPack: product?.piecesPerPack ?? 1,
+    soldByWeight: product?.soldByWeight ?? false,
+    storageClass: product?.storageClass ?? 'ambient',
+    taxRate: product?.taxRate ?? view.organisation.defaultTaxRate,
     unitPrice: line.expectedUnitPrice,
     receivedQty: '0',
+    receivedNet: '0',
+    invoicedQty: '0',
   };
 }
 
@@ -112,6 +129,7 @@ export const orderProjections = {
       isApplicable: isAwaitingDelivery,
       kind: 'closed',
       comment: change.payload.reason,
+      details: { isDeclined: hasRole(view.membership, 'supplier') },
       fields: { closedAt: change.createdAt },
     });
   },

@@ -12,19 +12,19 @@ import { ActionSheet } from '../../components/OptionSheet';
 import { QuantityStepper } from '../../components/QuantityStepper';
 import { Text } from '../../components/Text';
 import { listSwapOptions } from '../../domain/betterPrice';
-import { setCartLine } from '../../domain/cart';
 import { noteSchema } from '../../domain/inputs';
 import { calculateLineNet, isSameAmount } from '../../domain/money';
 import { isPositive } from '../../domain/quantity';
 import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useFormat } from '../../i18n/format';
-import { addToCart, removeFromCart, setCartQuantity, updateCart } from '../../store/cart';
+import { addToCart, removeFromCart, setCartLines, setCartQuantity } from '../../store/cart';
 import { selectCheaperArticles } from '../../store/catalogue';
 import { selectCurrency } from '../../store/selectors';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { CheaperArticlesSheet } from '../catalogue/CheaperArticlesCard';
+import { ShopItemRow } from '../punchOut/ShopItemRow';
 
 function useLineRemoval(line) {
   const { t } = useTranslation();
@@ -33,13 +33,30 @@ function useLineRemoval(line) {
     runAction(removeFromCart([line.id]), { message: t('cart.lineRemoved'), undo: addToCart([line]) });
 }
 
+function LineNoteSheet({ line, name, onClose }) {
+  const { t } = useTranslation();
+  const runAction = useAction();
+  return (
+    <InputSheet
+      title={t('cart.lineNote')}
+      subtitle={name}
+      label={t('nouns.note')}
+      schema={noteSchema}
+      initialValue={line.note}
+      inputProps={{ multiline: true }}
+      onSubmit={(note) => runAction(setCartLines([{ ...line, note }]))}
+      onClose={onClose}
+    />
+  );
+}
+
 export function UnavailableLineRow({ line }) {
   const { t } = useTranslation();
   const removeLine = useLineRemoval(line);
   return (
     <ListRow
-      title={line.article?.name ?? t('nouns.article')}
-      subtitle={t('cart.unavailableLine')}
+      title={(line.article ?? line.shopItem)?.name ?? t('nouns.article')}
+      subtitle={line.shopItemId ? t('punchOut.expiredLine') : t('cart.unavailableLine')}
       control={
         <IconButton
           icon="trash-can-outline"
@@ -51,6 +68,39 @@ export function UnavailableLineRow({ line }) {
     />
   );
 }
+
+export const ShopLineRow = memo(function ShopLineRow({ id, shopItem, quantity, note }) {
+  const { t } = useTranslation();
+  const runAction = useAction();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const line = { id, shopItemId: shopItem.id, quantity, note, priceAtAdd: shopItem.unitPrice };
+  const removeLine = useLineRemoval(line);
+  const actions = [
+    { icon: 'note-edit-outline', label: t('cart.lineNote'), onPress: () => setOpenSheet('note') },
+    { icon: 'trash-can-outline', label: t('cart.removeLine'), isDestructive: true, onPress: removeLine },
+  ];
+
+  return (
+    <View>
+      <ShopItemRow
+        item={shopItem}
+        quantity={quantity}
+        accessibilityHint={t('actions.more')}
+        onQuantityChange={(value) =>
+          isPositive(value) ? runAction(setCartLines([{ ...line, quantity: value }])) : removeLine()
+        }
+        onPress={() => setOpenSheet('menu')}
+      >
+        {note ? <Text variant="caption">{t('text.quoted', { text: note })}</Text> : null}
+      </ShopItemRow>
+      {openSheet === 'menu' ? (
+        <ActionSheet title={shopItem.name} actions={actions} onClose={closeSheet} />
+      ) : null}
+      {openSheet === 'note' ? <LineNoteSheet line={line} name={shopItem.name} onClose={closeSheet} /> : null}
+    </View>
+  );
+});
 
 export const CartLineRow = memo(function CartLineRow({ id, article, quantity, unitPrice, priceAtAdd, note }) {
   const { t } = useTranslation();
@@ -136,20 +186,7 @@ export const CartLineRow = memo(function CartLineRow({ id, article, quantity, un
       {sheet?.name === 'swap' ? (
         <SwapSheet line={line} alternative={sheet.alternative} onClose={closeSheet} />
       ) : null}
-      {sheet?.name === 'note' ? (
-        <InputSheet
-          title={t('cart.lineNote')}
-          subtitle={article.name}
-          label={t('nouns.note')}
-          schema={noteSchema}
-          initialValue={note}
-          inputProps={{ multiline: true }}
-          onSubmit={(newNote) =>
-            runAction(updateCart((cart, createId) => setCartLine(cart, { ...line, note: newNote }, createId)))
-          }
-          onClose={closeSheet}
-        />
-      ) : null}
+      {sheet?.name === 'note' ? <LineNoteSheet line={line} name={article.name} onClose={closeSheet} /> : null}
     </View>
   );
 });

@@ -21,7 +21,11 @@ export function CartMenuButton() {
       undo: addToCart(lines),
     });
   const actions = [
-    { icon: 'playlist-plus', label: t('cart.saveAsList'), onPress: () => setOpenSheet('newList') },
+    lines.some((line) => line.articleId) && {
+      icon: 'playlist-plus',
+      label: t('cart.saveAsList'),
+      onPress: () => setOpenSheet('newList'),
+    },
     { icon: 'cart-remove', label: t('cart.emptyCart'), isDestructive: true, onPress: emptyCart },
   ];
 

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { CartDestination } from './CartDestination';
 import { CartGroupFooter, CartGroupHeader } from './CartGroup';
-import { CartLineRow, UnavailableLineRow } from './CartLineRow';
+import { CartLineRow, ShopLineRow, UnavailableLineRow } from './CartLineRow';
 import { CartMenuButton } from './CartMenuButton';
 import { ReorderReport } from './ReorderReport';
 import { Button } from '../../components/Button';
@@ -30,7 +30,7 @@ function buildSections({ groups, unavailableLines }, unavailableTitle) {
       key: group.supplier.id,
       items: [
         { id: 'header', rowType: 'header', group },
-        ...group.lines.map((line) => ({ id: line.id, rowType: 'line', line })),
+        ...group.lines.map((line) => ({ id: line.id, rowType: line.shopItem ? 'shopLine' : 'line', line })),
         { id: 'footer', rowType: 'footer', group },
       ],
     })),
@@ -42,7 +42,8 @@ function renderRow({ rowType, group, line }) {
   if (rowType === 'footer') return <CartGroupFooter group={group} />;
   if (rowType === 'unavailable') return <UnavailableLineRow line={line} />;
   // Separate props, so that a line renders again only when one of its own values changes.
-  const { id, article, quantity, unitPrice, priceAtAdd, note } = line;
+  const { id, article, shopItem, quantity, unitPrice, priceAtAdd, note } = line;
+  if (shopItem) return <ShopLineRow id={id} shopItem={shopItem} quantity={quantity} note={note} />;
   return (
     <CartLineRow
       id={id}

@@ -14,6 +14,7 @@ import { SearchField } from '../../components/forms/SearchField';
 import { Header } from '../../components/Header';
 import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { EmptyState, NoResults, SkeletonRows } from '../../components/States';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
@@ -25,8 +26,10 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { selectPurchaseHistory } from '../../store/orders';
 import { selectArePricesLive, selectCatalogueProgress, selectToday } from '../../store/selectors';
 import { CartButton } from '../cart/CartButton';
+import { ShopsTab } from '../punchOut/ShopsTab';
 
 const FREQUENT_ARTICLE_COUNT = 8;
+const TABS = ['articles', 'shops'];
 
 function EmptyCatalogue({ isFiltered, onClear }) {
   const { t } = useTranslation();
@@ -66,6 +69,9 @@ export function CatalogueScreen() {
   const isRequester = useHasRole('requester');
   const today = useSelector(selectToday);
   const purchaseHistory = useSelector(selectPurchaseHistory);
+  const canOpenShops = useHasRole('requester', 'admin');
+  const [tab, setTab] = useState('articles');
+  const showsShops = canOpenShops && tab === 'shops';
   const [text, setText] = useState('');
   const [filters, setFilters] = useState({});
   const search = useArticleSearch(text, filters);
@@ -94,6 +100,11 @@ export function CatalogueScreen() {
     setFilters({});
   }
 
+  function selectTab(value) {
+    setTab(value);
+    setText('');
+  }
+
   const scanButton = (
     <IconButton
       icon="barcode-scan"
@@ -102,15 +113,36 @@ export function CatalogueScreen() {
       onPress={() => openScreen('Scan')}
     />
   );
+  const header = (
+    <Header large title={t('menu.catalogue')} actions={<CartButton />}>
+      <SearchField
+        label={showsShops ? t('punchOut.search') : t('catalogue.search')}
+        value={text}
+        action={scanButton}
+        onChange={setText}
+      />
+      {canOpenShops ? (
+        <SegmentedTabs
+          options={TABS.map((value) => ({ value, label: t(`punchOut.tabs.${value}`) }))}
+          value={tab}
+          onChange={selectTab}
+        />
+      ) : null}
+      {showsShops ? null : (
+        <CatalogueFilters filters={filters} onChange={(fields) => setFilters({ ...filters, ...fields })} />
+      )}
+    </Header>
+  );
+
+  if (showsShops) {
+    return (
+      <Screen header={header}>
+        <ShopsTab search={text} onClearSearch={clearSearch} />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      header={
-        <Header large title={t('menu.catalogue')} actions={<CartButton />}>
-          <SearchField label={t('catalogue.search')} value={text} action={scanButton} onChange={setText} />
-          <CatalogueFilters filters={filters} onChange={(fields) => setFilters({ ...filters, ...fields })} />
-        </Header>
-      }
-    >
+    <Screen header={header}>
       <CardList
         ref={list}
         sections={sections}

@@ -25,7 +25,7 @@ function OrderAgainRow({ source, title, icon, onOpen }) {
   const reorder = useReorder();
   const localNow = useSelector(selectLocalNow);
   const firstArticle = useDocument('articles', source.lines[0].articleId);
-  const supplier = useDocument('suppliers', firstArticle?.supplierId);
+  const supplier = useDocument('suppliers', source.supplierId ?? firstArticle?.supplierId);
   const cutOff = supplier && scheduleDelivery(supplier, localNow, null).cutOff;
 
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { InputSheet } from '../../components/forms/FormSheet';
+import { Notice } from '../../components/Notice';
 import { nameSchema } from '../../domain/inputs';
 import { useAction } from '../../hooks/useAction';
 import { createOrderList } from '../../store/orderLists';
@@ -9,9 +10,11 @@ import { createOrderList } from '../../store/orderLists';
 export function NewListSheet({ lines, onCreated, onClose }) {
   const { t } = useTranslation();
   const runAction = useAction();
+  // A list is ordered at today's prices, which only catalogue articles have.
+  const articleLines = lines.filter((line) => line.articleId);
 
   async function create(name) {
-    const result = await runAction(createOrderList(name, lines), {
+    const result = await runAction(createOrderList(name, articleLines), {
       message: t('orderLists.saved', { name }),
     });
     if (result) onCreated?.(result.value);
@@ -25,6 +28,8 @@ export function NewListSheet({ lines, onCreated, onClose }) {
       schema={nameSchema}
       onSubmit={create}
       onClose={onClose}
-    />
+    >
+      {articleLines.length < lines.length ? <Notice message={t('punchOut.omittedFromList')} /> : null}
+    </InputSheet>
   );
 }
