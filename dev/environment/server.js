@@ -20,6 +20,7 @@ export function buildServerEnv({
     JWT_SECRET: settings.JWT_SECRET,
     PUBLIC_URL: apiUrl,
     FILE_STORAGE_DIRECTORY: fileDirectory,
+    LOG_LEVEL: 'WARNING',
     SIGN_IN_LIMIT_PER_ADDRESS: '10000/hour',
     SIGN_IN_LIMIT_PER_CLIENT: '100000/hour',
   };
@@ -49,7 +50,7 @@ export async function startApi(env, { log, extraArgs = [] }) {
     ...extraArgs,
   ];
   const api = startProcess(getServerProgram('uvicorn'), args, { env, log });
-  await waitUntil(() => fetch(`${origin}/me/memberships`).catch(() => null), `the API at ${origin}`);
+  await waitUntil(() => fetch(`${origin}/health/live`).catch(() => null), `the API at ${origin}`);
   return api;
 }
 

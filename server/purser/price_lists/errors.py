@@ -3,13 +3,30 @@ from purser.core.errors import DomainError
 
 class UnreadablePriceListError(DomainError):
     code = "price_list_unreadable"
-    detail_template = "The file is not a readable price list: {reason}"
+    detail_template = "The file is not a readable price list: {reason}."
+
+
+class EmptyPriceListError(DomainError):
+    code = "price_list_empty"
+    detail_template = "The file has no data rows."
+
+
+class MalformedRowError(DomainError):
+    code = "price_list_row_malformed"
+    detail_template = (
+        "Row {rowNumber} is not valid CSV ({reason}). Check its quotation marks, or save the file again."
+    )
 
 
 class PriceListTooLargeError(DomainError):
     code = "price_list_too_large"
     status = 413
     detail_template = "A price list may have at most {maxRowCount} rows and {maxMegabytes} MB."
+
+
+class SheetChoiceError(DomainError):
+    code = "price_list_sheet_required"
+    detail_template = "The sheets with a price list are {sheetNames}. Pass --sheet with one of them."
 
 
 class MissingColumnError(DomainError):
@@ -27,8 +44,8 @@ class AmbiguousColumnError(DomainError):
 class AmbiguousNumberError(DomainError):
     code = "price_list_number_ambiguous"
     detail_template = (
-        "Row {rowNumber}: {value!r} in column {header!r} could have a decimal or a thousands separator. "
-        "Pass --decimal-separator."
+        "Row {rowNumber}: {value!r} in column {header!r} is {withPoint} with a decimal point and "
+        "{withComma} with a decimal comma. Pass --decimal-separator."
     )
 
 
@@ -38,3 +55,15 @@ class CatalogueChangedError(DomainError):
     detail_template = (
         "The catalogue changed during each of {attemptCount} import attempts; nothing was imported."
     )
+
+
+class ImportAlreadyStartedError(DomainError):
+    code = "price_list_already_started"
+    status = 409
+    detail_template = "The import has already been started with other settings; its status is {status}."
+
+
+class ImportInterruptedError(DomainError):
+    code = "price_list_import_interrupted"
+    status = 503
+    detail_template = "The worker stopped during each of {attemptCount} attempts; nothing was imported."

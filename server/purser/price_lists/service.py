@@ -1,98 +1,102 @@
-"""Applies an import plan with set-based statements, under the sync lock."""
+"""Registers uploaded price lists and queues their imports."""
 
-from collections.abc import Iterable, Sequence
-from typing import Any
-from uuid import uuid4
+from collections.abc import Sequence
+from functools import partial
+from pathlib import Path
+from uuid import UUID
 
-from sqlalchemy import delete, func, literal, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 
-from purser.catalogue.models import Article, Barcode, Category, Price
-from purser.core.database import Base, match_ids
-from purser.organisations.context import TenantContext
-from purser.organisations.records import has_record
-from purser.price_lists.plan import IMPORTED_COLUMNS, ImportPlan
+from purser.catalogue.models import Supplier
+from purser.core.database import run_after_commit
+from purser.core.file_storage import get_storage_path
+from purser.core.jobs import enqueue_task
+from purser.organisations.context import MemberContext, WriteContext
+from purser.organisations.records import get_active_record, get_record
+from purser.price_lists.columns import ChosenHeaders
+from purser.price_lists.errors import ImportAlreadyStartedError
+from purser.price_lists.models import PriceListImport
+from purser.price_lists.schemas import ImportSettings, UploadQuery
+
+IMPORT_TASK_NAME = "purser.import_price_list"
+RECENT_IMPORT_COUNT = 10
 
 
-def is_plan_current(context: TenantContext, plan: ImportPlan) -> bool:
-    return not any(
-        has_record(context, model, model.sync_version > plan.sync_version) for model in (Article, Category)
+def get_file_path(org_id: UUID, import_id: UUID) -> Path:
+    # The suffix separates these files from attachments, whose ids the client chooses.
+    return get_storage_path(org_id, import_id).with_suffix(".price-list")
+
+
+def get_import(context: MemberContext, import_id: UUID) -> PriceListImport:
+    context.require_role("admin")
+    return get_record(context, PriceListImport, import_id)
+
+
+def get_unfinished_import(context: MemberContext, import_id: UUID) -> PriceListImport:
+    """Return an import that still has its file."""
+    record = get_import(context, import_id)
+    if record.status == "completed":
+        raise ImportAlreadyStartedError(status=record.status)
+    return record
+
+
+def list_recent_imports(context: MemberContext) -> Sequence[PriceListImport]:
+    context.require_role("admin")
+    return context.session.scalars(
+        select(PriceListImport)
+        .where(PriceListImport.org_id == context.org_id, PriceListImport.status != "uploaded")
+        .order_by(PriceListImport.created_at.desc())
+        .limit(RECENT_IMPORT_COUNT)
+    ).all()
+
+
+def get_remembered_headers(context: MemberContext, supplier_id: UUID) -> ChosenHeaders:
+    context.require_role("admin")
+    supplier = get_active_record(context, Supplier, supplier_id)
+    settings = context.session.scalar(
+        select(PriceListImport.settings)
+        .where(
+            PriceListImport.org_id == context.org_id,
+            PriceListImport.supplier_id == supplier.id,
+            PriceListImport.status == "completed",
+        )
+        .order_by(PriceListImport.updated_at.desc())
+        .limit(1)
     )
+    return ImportSettings.model_validate(settings or {}).columns
 
 
-def copy_rows(
-    context: TenantContext, model: type[Base], columns: Sequence[str], rows: Iterable[Sequence[Any]]
-) -> None:
-    cursor: Any = context.session.connection().connection.cursor()
-    with cursor, cursor.copy(f"COPY {model.__tablename__} ({', '.join(columns)}) FROM STDIN") as copy:
-        for row in rows:
-            copy.write_row(row)
-
-
-def insert_articles(context: TenantContext, plan: ImportPlan) -> None:
-    shared_values = {
-        "org_id": context.org_id,
-        "supplier_id": plan.supplier_id,
-        "sync_version": context.sync_version,
-        "revision": uuid4(),
-        "updated_at": context.now,
-        "updated_by_name": "",
-        "unit": "piece",
-        "sold_by_weight": False,
-        "storage_class": "ambient",
-    }
-    own_columns = ("id", "sku", *IMPORTED_COLUMNS)
-    rows = (
-        (*shared_values.values(), article["pieces_per_pack"], *(article[name] for name in own_columns))
-        for article in plan.new_articles
-    )
-    copy_rows(context, Article, (*shared_values, "pack_size", *own_columns), rows)
-
-
-def update_articles(context: TenantContext, plan: ImportPlan) -> None:
-    columns = ("id", *IMPORTED_COLUMNS)
-    arrays = (
-        literal([article[name] for article in plan.edited_articles], ARRAY(Article.__table__.c[name].type))
-        for name in columns
-    )
-    edits = func.unnest(*arrays).table_valued(*columns).render_derived()
-    connection = context.session.connection()
-    connection.execute(
-        update(Article)
-        .where(Article.id == edits.c.id)
-        .values({name: edits.c[name] for name in IMPORTED_COLUMNS})
-        .values(revision=uuid4(), updated_at=context.now, updated_by_name="")
-    )
-    connection.execute(
-        update(Article)
-        .where(match_ids(Article.id, plan.changed_article_ids))
-        .values(sync_version=context.sync_version)
-    )
-
-
-def replace_prices(context: TenantContext, plan: ImportPlan) -> None:
-    context.session.connection().execute(
-        delete(Price).where(
-            match_ids(Price.article_id, plan.changed_article_ids & plan.prices.keys()),
-            Price.valid_from == plan.valid_from,
-            Price.valid_to.is_(None),
+def register_upload(context: WriteContext, import_id: UUID, query: UploadQuery) -> None:
+    context.require_role("admin")
+    context.session.add(
+        PriceListImport(
+            id=import_id,
+            org_id=context.org_id,
+            supplier_id=get_active_record(context, Supplier, query.supplier_id).id,
+            file_name=query.file_name,
+            author_id=context.member.id,
+            author_name=context.member.display_name,
+            status="uploaded",
+            created_at=context.now,
+            updated_at=context.now,
         )
     )
-    rows = ((article_id, unit_price, plan.valid_from) for article_id, unit_price in plan.prices.items())
-    copy_rows(context, Price, ("article_id", "unit_price", "valid_from"), rows)
 
 
-def apply_import_plan(context: TenantContext, plan: ImportPlan) -> None:
-    """Write `plan`. The caller has checked `is_plan_current` in the same transaction."""
-    for category_id, name in plan.new_categories.items():
-        context.stamp(
-            Category(id=category_id, name=name, icon="general", active=True, updated_at=context.now)
-        )
-    context.session.flush()
-    insert_articles(context, plan)
-    update_articles(context, plan)
-    replace_prices(context, plan)
-    barcode_rows = ((context.org_id, *barcode, 1) for barcode in plan.barcodes)
-    copy_rows(
-        context, Barcode, ("org_id", "normalised_code", "code", "article_id", "piece_count"), barcode_rows
-    )
+def start_import(context: WriteContext, import_id: UUID, settings: ImportSettings) -> PriceListImport:
+    """Queue an uploaded or a failed import. Repeating the request changes nothing."""
+    record = get_import(context, import_id)
+    stored_settings = settings.model_dump(mode="json")
+    if record.status not in ("uploaded", "failed"):
+        if record.settings != stored_settings:
+            raise ImportAlreadyStartedError(status=record.status)
+        return record
+    record.settings = stored_settings
+    record.author_id = context.member.id
+    record.author_name = context.member.display_name
+    record.status = "queued"
+    record.attempt_count = 0
+    record.error = None
+    record.updated_at = context.now
+    run_after_commit(context.session, partial(enqueue_task, IMPORT_TASK_NAME, str(record.id)))
+    return record

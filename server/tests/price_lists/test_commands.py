@@ -31,6 +31,12 @@ def test_preview_prints_one_json_line_per_row(run_command):
         "name": "Butter",
         "unitPrice": "2.40",
         "barcode": None,
+        "category": None,
+        "taxRate": None,
+        "packLabel": None,
+        "unit": None,
+        "packSize": None,
+        "piecesPerPack": None,
         "validationErrors": [],
     }
 
