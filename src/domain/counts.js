@@ -1,12 +1,14 @@
 // A count's lines. Until it is submitted, they are the location's stock levels joined with its tallies.
 import Big from 'big.js';
 
-import { roundMoney } from './money';
+import { roundMoney, sumMoney } from './money';
 import { findUnitPrice } from './prices';
+import { QUANTITY_DECIMALS } from './quantity';
 import { hasRole } from './roles';
 import { buildLevelId } from './stockLevels';
-import { sortByName } from '../utils/collections';
+import { sortBy } from '../utils/collections';
 import { memoizeByObject } from '../utils/memoize';
+import { normaliseSearchText } from '../utils/text';
 
 /**
  * @typedef {import('../api/schema').components['schemas']['InventoryCountDocument']} Count
@@ -30,6 +32,9 @@ import { memoizeByObject } from '../utils/memoize';
  */
 
 export const MAX_COUNTED_PIECES = 9_999_999;
+
+/** Cached, because `localeCompare` is a native call per comparison on Hermes. */
+export const getSortKey = memoizeByObject((article) => normaliseSearchText(article.name));
 
 export function isCountEditable(count) {
   return count.status === 'open' || count.status === 'counting';
@@ -66,10 +71,23 @@ export function findTally(getDocument, count, articleId) {
   return isCountedTally(count, tally) ? tally : undefined;
 }
 
-/** Returns what the user has entered in this round, or null. */
-export function findOwnQuantity(tally, count, userId) {
-  const isOwn = (subtotal) => subtotal.userId === userId && subtotal.round === count.round;
-  return tally?.subtotals.find(isOwn)?.quantity ?? null;
+export function findSubtotal(tally, userId, round) {
+  return tally?.subtotals.find((subtotal) => subtotal.userId === userId && subtotal.round === round);
+}
+
+/** Converts a `quantity` in the article's base unit, such as kg, to pieces. */
+export function convertToPieces(quantity, { packSize, piecesPerPack }) {
+  return Big(quantity).times(piecesPerPack).div(packSize).round(QUANTITY_DECIMALS).toFixed();
+}
+
+export function convertToBaseUnits(pieces, { packSize, piecesPerPack }) {
+  return Big(pieces).times(packSize).div(piecesPerPack).round(QUANTITY_DECIMALS).toFixed();
+}
+
+/** The pieces that one presentation of a code adds. Goods sold by weight add the weight in their code. */
+export function getScannedPieces({ article, pieceCount }, { netWeightKg }) {
+  const isWeighed = netWeightKg && article.soldByWeight && article.unit === 'kg';
+  return isWeighed ? convertToPieces(netWeightKg, article) : String(pieceCount);
 }
 
 /** The ids of the articles that the location keeps, within the count's categories. */
@@ -140,9 +158,9 @@ function valueLine({ articleId, expected, counted, unitCost }, { getDocument, cu
 export function buildCountLines(count, sources) {
   if (count.status === 'cancelled') return [];
   const lines = (count.lines ?? listUnsubmittedLines(count, sources)).map((line) => valueLine(line, sources));
-  return sortByName(
+  return sortBy(
     lines.filter((line) => line.article),
-    (line) => line.article.name,
+    (line) => getSortKey(line.article),
   );
 }
 
@@ -168,4 +186,23 @@ export function summariseCountLines(lines, currency) {
       'varianceValue',
     ),
   };
+}
+
+/** Of a submitted count. Unlike `summariseCountLines`, it needs no articles and skips lines that match. */
+export function calculateVarianceValue(count, currency) {
+  const values = (count.lines ?? [])
+    .filter(({ counted, expected }) => counted !== null && counted !== expected)
+    .map(({ counted, expected, unitCost }) =>
+      roundMoney(Big(counted).minus(expected).times(unitCost), currency),
+    );
+  return sumMoney(values, currency);
+}
+
+/** The lines with a variance, the largest absolute value first. */
+export function listVarianceLines(lines) {
+  return sortBy(
+    lines.filter((line) => line.counted !== null && line.variance !== '0'),
+    (line) => Math.abs(Number(line.varianceValue)),
+    'descending',
+  );
 }

@@ -13,7 +13,7 @@ from purser.counts.schemas import Subtotal
 # Bounds the decoding time, which is spent under the sync lock.
 MAX_SIGNATURE_PIXELS = 4_000_000
 # A lone dot spans less than this share of the image, in both directions.
-MIN_SIGNATURE_EXTENT = 0.05
+MIN_SIGNATURE_EXTENT = 0.03
 INK_LUMINANCE = 160
 
 
