@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test } from './support/fixtures';
 import { APPROVER, REQUESTER } from './support/hotel';
+import { receiveOrder } from './support/receipts';
 
 /** Butter costs 40.00 with tax. */
 async function submitButter(phone, quantity) {
@@ -124,7 +125,7 @@ test('an order refused for an inactive article goes back to the cart', async ({ 
 
 test('re-order fills the cart at current prices', { tag: '@acceptance-11' }, async ({ hotel, openPhone }) => {
   const order = await hotel.submitOrder([hotel.butter, '3']);
-  await hotel.admin.post('/order-closures', { orderId: order.id, reason: 'Delivered' });
+  await receiveOrder(hotel.admin, order);
   await hotel.admin.post('/prices', {
     articleId: hotel.butter.id,
     unitPrice: '36',
@@ -134,6 +135,7 @@ test('re-order fills the cart at current prices', { tag: '@acceptance-11' }, asy
   await phone.openTab('Orders');
   await phone.tap('Archive', 'tab');
   await phone.tapRow('Alpenmilch');
+  await phone.expectText('Received 3 of 3');
 
   await phone.tap('Re-order');
 

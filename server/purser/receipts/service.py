@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from purser.core.file_storage import IMAGE_TYPES
 from purser.core.schemas import strip_trailing_zeros
@@ -11,8 +11,7 @@ from purser.orders.documents import get_visible_order
 from purser.orders.errors import OrderNotSentError
 from purser.orders.history import add_event
 from purser.orders.models import Order
-from purser.orders.schemas import OrderClosureCreate
-from purser.orders.service import close_order
+from purser.orders.service import close_remainder
 from purser.orders.spend import update_spend
 from purser.organisations.attachments import attach_file
 from purser.organisations.context import WriteContext
@@ -156,7 +155,7 @@ def receive_goods(context: WriteContext, receipt_id: UUID, payload: GoodsReceipt
         record_receipt(context, order, receipt)
         post_movements(context, "receipt", receipt, build_movements(receipt, 1))
     if payload.close_reason and order.closed_at is None:
-        close_order(context, uuid4(), OrderClosureCreate(order_id=order.id, reason=payload.close_reason))
+        close_remainder(context, order, payload.close_reason)
     return receipt
 
 

@@ -80,8 +80,8 @@ def test_refused_delivery_leaves_order_sent(hotel, storekeeper, order):
     assert list_stock(hotel) == []
 
 
-def test_closing_remainder_counts_only_received_goods(hotel, requester, order):
-    receive_order(requester, order, SHORT_LINE, closeReason="Sold out")
+def test_closing_remainder_counts_only_received_goods(hotel, storekeeper, order):
+    receive_order(storekeeper, order, SHORT_LINE, closeReason="Sold out")
 
     order = reload_order(hotel, order)
     assert (order["status"], order["history"][-1]["comment"]) == ("partlyReceived", "Sold out")

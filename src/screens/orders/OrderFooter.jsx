@@ -7,9 +7,12 @@ import { DecisionButtons } from '../../components/approvals/DecisionButtons';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useFeedback } from '../../components/Feedback';
+import { Row } from '../../components/Layout';
 import { canDecide } from '../../domain/approval';
-import { getOrderPermissions } from '../../domain/orders';
+import { getOrderPermissions, isAwaitingDelivery } from '../../domain/orders';
+import { canReceive } from '../../domain/receiptRules';
 import { useAction } from '../../hooks/useAction';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOrderDecision } from '../../hooks/useOrderDecision';
 import { useReorder } from '../../hooks/useReorder';
 import { cancelOrder } from '../../store/orders';
@@ -50,15 +53,30 @@ function CancelButton({ order }) {
   );
 }
 
-function ReorderButton({ order }) {
+function ReorderButton({ order, isSecondary = false }) {
   const { t } = useTranslation();
   const reorder = useReorder();
   return (
     <Button
-      icon="repeat"
+      {...(isSecondary ? { variant: 'outline', grow: true } : { icon: 'repeat' })}
       label={order.sentAt ? t('orders.reorder') : t('orders.copyToCart')}
       onPress={() => reorder(order)}
     />
+  );
+}
+
+function ReceiveButtons({ order, canReorder }) {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  return (
+    <Row gap="sm" wrap>
+      {canReorder ? <ReorderButton order={order} isSecondary /> : null}
+      <Button
+        grow
+        label={t('receipts.receive')}
+        onPress={() => openScreen('ReceiveGoods', { orderId: order.id })}
+      />
+    </Row>
   );
 }
 
@@ -69,5 +87,8 @@ export function useOrderFooter(order) {
 
   if (order.status === 'pending' && canDecide(membership, order)) return <DecideButtons order={order} />;
   if (canCancel && !order.isCancelling) return <CancelButton order={order} />;
+  if (isAwaitingDelivery(order) && canReceive(membership, order)) {
+    return <ReceiveButtons order={order} canReorder={canReorder} />;
+  }
   return canReorder ? <ReorderButton order={order} /> : null;
 }

@@ -1,2 +1,3 @@
-// STUB
-export const probeRoutes = {};
+import { ProbeScreen } from './ProbeScreen';
+
+export const probeRoutes = { Probe: ProbeScreen };
