@@ -7,8 +7,16 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Numeric, SQLColumnExpression, Subquery, and_, case, func, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY, array
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    SQLColumnExpression,
+    Subquery,
+    and_,
+    func,
+    or_,
+    select,
+)
 
 from purser.catalogue.models import Article
 from purser.core.money import get_decimal_places, round_money
@@ -16,6 +24,7 @@ from purser.organisations.context import MemberContext
 from purser.organisations.models import Location
 from purser.stock.models import StockLevel, StockMovement
 from purser.stock_reports import schemas
+from purser.stock_reports.models import IS_REVALUATION
 from purser.stock_reports.queries import (
     build_location_conditions,
     get_next_day_start,
@@ -60,30 +69,27 @@ def select_changes_since(context: MemberContext, start: datetime, query: schemas
     )
 
 
-def select_past_costs(context: MemberContext, end: datetime) -> Subquery:
-    """The `average_cost` just before `end` of each article whose average may have changed since.
+def select_past_costs(context: MemberContext, end: datetime, query: schemas.HoldingQuery) -> CTE:
+    """The `average_cost` just before `end` of each article that `query` selects.
 
-    That is the average after the last receipt or reversal, in server order, that occurred before `end`, or
-    else that of the first movement. Other movements do not qualify: a count is posted when it is signed, so
-    its average can include receipts that occurred after it.
+    That is the average after the last revaluation, in server order, that occurred before `end`, or else that
+    of the first movement. Other movements do not qualify: a count is posted when it is signed, so its average
+    can include receipts that occurred after it.
     """
-    is_revaluation = StockMovement.kind.in_(["receipt", "reversal"])
-    revalued_article_ids = select(StockMovement.article_id).where(
-        StockMovement.org_id == context.org_id, StockMovement.occurred_at >= end, is_revaluation
+    articles = (
+        select(StockLevel.article_id).where(*build_level_conditions(context, query)).distinct().subquery()
     )
-    rank = case((is_revaluation, StockMovement.sequence), else_=-StockMovement.sequence)
-    # The maximum of (rank, cost) pairs needs no sort, unlike DISTINCT ON.
-    highest_pair = func.max(array([rank, StockMovement.average_cost]), type_=ARRAY(Numeric))
-    return (
-        select(StockMovement.article_id, highest_pair[2].label("average_cost"))
-        .where(
-            StockMovement.org_id == context.org_id,
-            StockMovement.occurred_at < end,
-            StockMovement.article_id.in_(revalued_article_ids),
-        )
-        .group_by(StockMovement.article_id)
-        .subquery()
+    costs = (
+        select(StockMovement.average_cost)
+        .where(StockMovement.article_id == articles.c.article_id, StockMovement.occurred_at < end)
+        .limit(1)
     )
+    average_cost = func.coalesce(
+        costs.where(IS_REVALUATION).order_by(StockMovement.sequence.desc()).scalar_subquery(),
+        costs.order_by(StockMovement.sequence).scalar_subquery(),
+    )
+    # Inlined, the subqueries would run for each level and each use of the column.
+    return select(articles.c.article_id, average_cost.label("average_cost")).cte().prefix_with("MATERIALIZED")
 
 
 def build_line_columns(
@@ -133,7 +139,7 @@ def build_holding_report(
 ) -> schemas.HoldingReport:
     rows, next_cursor = load_line_page(context, lines, lines.c.value, query)
     return schemas.HoldingReport(
-        items=[schemas.HoldingLine.model_validate(row) for row in rows],
+        items=[schemas.HoldingLine.model_validate(row._asdict()) for row in rows],
         next_cursor=next_cursor,
         summary=None if query.cursor else summarise_lines(context, lines),
     )
@@ -143,13 +149,12 @@ def build_value_report(context: MemberContext, query: schemas.StockValueQuery) -
     """Works back from the current levels, so the quantities of a recent date read few movements."""
     require_report_role(context)
     end = get_next_day_start(context, query.date)
-    changes, costs = select_changes_since(context, end, query), select_past_costs(context, end)
+    changes, costs = select_changes_since(context, end, query), select_past_costs(context, end, query)
     quantity = StockLevel.quantity - func.coalesce(changes.c.quantity, 0)
-    unit_cost = func.coalesce(costs.c.average_cost, StockLevel.average_cost)
     lines = (
-        select(*build_line_columns(context, quantity, unit_cost))
+        select(*build_line_columns(context, quantity, costs.c.average_cost))
         .outerjoin_from(StockLevel, changes, match_level(changes))
-        .outerjoin(costs, costs.c.article_id == StockLevel.article_id)
+        .join(costs, costs.c.article_id == StockLevel.article_id)
         .where(*build_level_conditions(context, query), quantity != 0)
     )
     return build_holding_report(context, lines.subquery(), query)
