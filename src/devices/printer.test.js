@@ -3,6 +3,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { files } from './files';
 import { printer } from './printer';
 
+jest.mock('expo-asset', () => ({}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ bytes: async () => `bytes of ${uri}`, delete() {} })),

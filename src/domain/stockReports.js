@@ -1,20 +1,26 @@
 import Big from 'big.js';
+import { parseISO, startOfMonth, subMonths } from 'date-fns';
 
 import { roundMoney, sumMoney } from './money';
-import { getCalendarPeriod, shiftPeriod } from './periods';
-import { shiftDate } from '../utils/dates';
-
-const DEFAULT_MONTH_COUNT = 6;
+import { getCalendarPeriod, getDateRange, shiftPeriod } from './periods';
+import { shiftDate, toDateString } from '../utils/dates';
 
 /** The kinds of difference that a count finds. The values of a shortfall and of consumption are negative. */
 export const VARIANCE_KINDS = ['shortfall', 'consumption', 'surplus', 'opening'];
 
-/** The current month and those before it. */
-export function getDefaultVariancePeriod(today) {
-  let month = getCalendarPeriod('month', today);
-  const { endDate } = month;
-  for (let index = 1; index < DEFAULT_MONTH_COUNT; index += 1) month = shiftPeriod(month, -1);
-  return { kind: 'custom', startDate: month.startDate, endDate };
+/** The preset periods of the variance report, the default first. */
+export function listVariancePeriods(today) {
+  const getRecentMonths = (monthCount) => ({
+    startDate: toDateString(startOfMonth(subMonths(parseISO(today), monthCount - 1))),
+    endDate: today,
+  });
+  const thisYear = getCalendarPeriod('year', today);
+  return [
+    { name: 'sixMonths', ...getRecentMonths(6) },
+    { name: 'twelveMonths', ...getRecentMonths(12) },
+    { name: 'thisYear', ...getDateRange(thisYear) },
+    { name: 'lastYear', ...getDateRange(shiftPeriod(thisYear, -1)) },
+  ];
 }
 
 /** Splits `period` at the boundaries of `interval`, which is 'day' or a calendar period's kind. */

@@ -128,6 +128,7 @@ function HoldingReport({
         renderItem={(line) => (
           <ReportLineRow
             line={line}
+            showsLocation={!filters.locationId}
             quantityText={formatStock(line.quantity, line)}
             note={getNote?.(line)}
             amountColor={line.quantity.startsWith('-') ? 'danger' : undefined}

@@ -7,7 +7,7 @@ import { joinDetails } from '../../utils/text';
 import { ArticleTile } from '../catalogue/ArticleTile';
 
 /** A `line` of a stock report, which opens its article. `note` is a further line of text. */
-export function ReportLineRow({ line, quantityText, note, amountColor }) {
+export function ReportLineRow({ line, showsLocation, quantityText, note, amountColor }) {
   const { formatMoney } = useFormat();
   const openScreen = useOpenScreen();
   const isNarrow = useIsNarrow();
@@ -16,7 +16,7 @@ export function ReportLineRow({ line, quantityText, note, amountColor }) {
     <ListRow
       leading={isNarrow ? null : <ArticleTile article={line} />}
       title={line.name}
-      subtitle={[joinDetails(quantityText, location?.name), note].filter(Boolean).join('\n')}
+      subtitle={[joinDetails(quantityText, showsLocation && location?.name), note].filter(Boolean).join('\n')}
       trailing={<RowAmount amount={formatMoney(line.value)} color={amountColor} />}
       onPress={() => openScreen('Article', { articleId: line.articleId })}
     />

@@ -11,13 +11,14 @@ export function getVarianceLineKey(line) {
   return `${line.articleId}/${line.locationId}/${line.kind}`;
 }
 
-export function VarianceLineRow({ line }) {
+export function VarianceLineRow({ line, showsLocation = false }) {
   const { t } = useTranslation();
   const formatStock = useStockFormat();
   const quantity = formatStock(line.quantity.replace('-', ''), line);
   return (
     <ReportLineRow
       line={line}
+      showsLocation={showsLocation}
       quantityText={t(`stockReports.variance.quantities.${line.kind}`, { quantity })}
       amountColor={line.kind === 'shortfall' ? 'danger' : undefined}
     />

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { CsvButton } from './CsvButton';
 import { LocationChip } from './LocationChip';
+import { PeriodChip } from './PeriodChip';
 import { useArticleColumns } from './useArticleColumns';
 import { VarianceChartCard } from './VarianceChartCard';
 import {
@@ -26,9 +27,8 @@ import {
   StaleNotice,
 } from '../../components/States';
 import { Tag } from '../../components/Tag';
-import { PeriodPicker } from '../../components/transactions/PeriodPicker';
 import { getDateRange } from '../../domain/periods';
-import { filterCountsByDate, getDefaultVariancePeriod, VARIANCE_KINDS } from '../../domain/stockReports';
+import { filterCountsByDate, listVariancePeriods, VARIANCE_KINDS } from '../../domain/stockReports';
 import { useDocument } from '../../hooks/useDocuments';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
@@ -89,7 +89,7 @@ export function VarianceReport({ tabs, filters: { locationId }, onFilterChange }
   const { formatDateRange } = useFormat();
   const today = useSelector(selectToday);
   const getDocument = useSelector(selectDocumentGetter);
-  const [period, setPeriod] = useState(() => getDefaultVariancePeriod(today));
+  const [period, setPeriod] = useState(() => listVariancePeriods(today)[0]);
   const [selectedRange, setSelectedRange] = useState(null);
   const [chosenKind, setChosenKind] = useState(null);
   const [grouping, setGrouping] = useState('count');
@@ -140,6 +140,7 @@ export function VarianceReport({ tabs, filters: { locationId }, onFilterChange }
         >
           {tabs}
           <ChipRow>
+            <PeriodChip period={period} today={today} onChange={changePeriod} />
             <LocationChip value={locationId} onChange={changeLocation} />
             {selectedRange ? (
               <FilterChip
@@ -157,7 +158,6 @@ export function VarianceReport({ tabs, filters: { locationId }, onFilterChange }
         getKey={isByArticle ? getVarianceLineKey : (count) => count.id}
         header={
           <>
-            <PeriodPicker period={period} today={today} onChange={changePeriod} />
             <StaleNotice result={report} />
             {periodCounts.length > 0 ? (
               <>
@@ -183,7 +183,11 @@ export function VarianceReport({ tabs, filters: { locationId }, onFilterChange }
           </>
         }
         renderItem={(item) =>
-          item.articleId ? <VarianceLineRow line={item} /> : <CountRow count={item} kind={kind} />
+          item.articleId ? (
+            <VarianceLineRow line={item} showsLocation={!locationId} />
+          ) : (
+            <CountRow count={item} kind={kind} />
+          )
         }
         empty={
           listResult.data ? (
