@@ -17,7 +17,13 @@ from purser.organisations.models import DocumentCounter, ReplicatedRecord, Tenan
 RecordT = TypeVar("RecordT", bound=TenantRecord)
 
 # The letter before a document number's year. Orders have none.
-DOCUMENT_SERIES = ("", "R", "T", "W", "C")
+DOCUMENT_SERIES = ("", "G", "T", "W", "C")
+
+INSERT_COUNTER = insert(DocumentCounter)
+INCREMENT_COUNTER = INSERT_COUNTER.on_conflict_do_update(
+    index_elements=["org_id", "prefix"],
+    set_={"last_number": DocumentCounter.last_number + INSERT_COUNTER.excluded.last_number},
+).returning(DocumentCounter.last_number)
 
 
 def get_entity_name(model: type[TenantRecord]) -> str:
@@ -108,12 +114,5 @@ def delete_record(context: TenantContext, record: ReplicatedRecord) -> None:
 def allocate_document_number(context: TenantContext, series: str = "", *, step: int = 1) -> str:
     """Return the next number of `series` in the current year, such as `2027-0142` or `T2027-0007`."""
     prefix = f"{series}{context.today.year}"
-    statement = (
-        insert(DocumentCounter)
-        .values(org_id=context.org_id, prefix=prefix, last_number=step)
-        .on_conflict_do_update(
-            index_elements=["org_id", "prefix"], set_={"last_number": DocumentCounter.last_number + step}
-        )
-        .returning(DocumentCounter.last_number)
-    )
-    return f"{prefix}-{context.session.connection().execute(statement).scalar_one():04d}"
+    parameters = {"org_id": context.org_id, "prefix": prefix, "last_number": step}
+    return f"{prefix}-{context.session.connection().execute(INCREMENT_COUNTER, parameters).scalar_one():04d}"

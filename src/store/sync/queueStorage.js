@@ -8,6 +8,15 @@ function groupByBatch(changes) {
   return groupBy(changes, (change) => String(change.batchNumber));
 }
 
+/** Returns both queues without the whole batches that they start with, so that appending compares little. */
+export function dropCommonBatches(first, second) {
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) index += 1;
+  const firstChangedBatches = [first[index]?.batchNumber, second[index]?.batchNumber];
+  while (index > 0 && firstChangedBatches.includes(first[index - 1].batchNumber)) index -= 1;
+  return [first.slice(index), second.slice(index)];
+}
+
 function isSameBatch(first, second) {
   return first?.length === second.length && second.every((change, index) => change === first[index]);
 }

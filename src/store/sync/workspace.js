@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { createQueueStorage } from './queueStorage';
+import { createQueueStorage, dropCommonBatches } from './queueStorage';
 import { restoreCatalogue, restoreReplica } from './replicaRestore';
 import { createReplicaStorage } from './replicaStorage';
 import { createSyncScheduler } from './scheduler';
@@ -63,8 +63,9 @@ export async function openWorkspace({ entry, runtime, dispatch, getState, onDeac
       workspace.runExclusive('queue', async () => {
         const previousChanges = workspace.getState().changes;
         const changes = update(previousChanges);
-        const writtenBatchCount = await queueStorage.writeChangedBatches(previousChanges, changes);
-        await queueStorage.removeEmptiedBatches(previousChanges, changes).catch((error) => {
+        const tails = dropCommonBatches(previousChanges, changes);
+        const writtenBatchCount = await queueStorage.writeChangedBatches(...tails);
+        await queueStorage.removeEmptiedBatches(...tails).catch((error) => {
           // What was written will be sent, so the update must count as done. The old batch is a superseded
           // cart or an accepted change, which is harmless if it is restored later.
           if (writtenBatchCount === 0) throw error;
