@@ -5,12 +5,14 @@ import { searchArticles } from '../domain/search';
 import { selectHiddenSupplierIds } from '../store/catalogue';
 import { selectPurchaseHistory } from '../store/orders';
 import { selectArticleShards, selectToday } from '../store/selectors';
+import { selectStockedArticleIds } from '../store/stock';
 
 const PAGE_SIZE = 40;
 
-/** Searches the replica. `filters` are those of `searchArticles`. `showMore` extends the result. */
+/** Searches the replica. `filters` are those of `searchArticles`, and `isInStock`. `showMore` extends the result. */
 export function useArticleSearch(typedText, filters = {}) {
-  const { supplierId, categoryId, minPrice, maxPrice, articleIds, includesInactive, sortsByPrice } = filters;
+  const { supplierId, categoryId, minPrice, maxPrice, isInStock, includesInactive, sortsByPrice } = filters;
+  const articleIds = useSelector((state) => (isInStock ? selectStockedArticleIds(state) : filters.articleIds));
   // Typing stays fluid: the field updates first, and the list follows.
   const text = useDeferredValue(typedText);
   const shards = useSelector(selectArticleShards);
@@ -21,14 +23,14 @@ export function useArticleSearch(typedText, filters = {}) {
   );
 
   const query = useMemo(
-    () => ({ text, supplierId, categoryId, minPrice, maxPrice, articleIds, includesInactive, sortsByPrice }),
-    [text, supplierId, categoryId, minPrice, maxPrice, articleIds, includesInactive, sortsByPrice],
+    () => ({ text, supplierId, categoryId, minPrice, maxPrice, isInStock, includesInactive, sortsByPrice }),
+    [text, supplierId, categoryId, minPrice, maxPrice, isInStock, includesInactive, sortsByPrice],
   );
   const [extension, setExtension] = useState(null);
   const limit = extension?.query === query ? extension.limit : PAGE_SIZE;
   const result = useMemo(
-    () => searchArticles(shards, { ...query, today, purchaseHistory, hiddenSupplierIds, limit }),
-    [shards, query, today, purchaseHistory, hiddenSupplierIds, limit],
+    () => searchArticles(shards, { ...query, articleIds, today, purchaseHistory, hiddenSupplierIds, limit }),
+    [shards, query, articleIds, today, purchaseHistory, hiddenSupplierIds, limit],
   );
 
   function showMore() {

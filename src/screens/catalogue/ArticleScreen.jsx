@@ -24,6 +24,7 @@ import { joinDetails } from '../../utils/text';
 import { CartButton } from '../cart/CartButton';
 import { MissingDocumentScreen } from '../MissingDocumentScreen';
 import { AddToListSheet } from '../orders/AddToListSheet';
+import { ArticleStockCard } from '../stock/ArticleStockCard';
 
 function AddToCartBar({ article, unitPrice, onAdded }) {
   const { t } = useTranslation();
@@ -115,6 +116,7 @@ export function ArticleScreen({ navigation, route }) {
           article={article}
           onOpen={(articleId) => navigation.push('Article', { articleId })}
         />
+        <ArticleStockCard article={article} />
         <ArticleFactsCard article={article} />
         <ArticleBarcodesCard article={article} />
       </ScrollBody>

@@ -79,6 +79,12 @@ export function CatalogueFilters({ filters, onChange }) {
         value={filters.supplierId}
         onChange={(supplierId) => onChange({ supplierId })}
       />
+      <Chip
+        label={t('stock.inStock')}
+        role="checkbox"
+        isSelected={Boolean(filters.isInStock)}
+        onPress={() => onChange({ isInStock: !filters.isInStock })}
+      />
       <FilterChip
         label={t('nouns.price')}
         value={priceText}

@@ -9,6 +9,8 @@ import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useServerData } from '../../hooks/useServerData';
 import { selectDueOrders, selectOpenOrders, selectPendingOrders } from '../../store/orders';
 import { selectToday } from '../../store/selectors';
+import { selectLowStockCount } from '../../store/stock';
+import { selectOpenTransfers } from '../../store/transfers';
 import { selectWaitingApprovals } from '../approvals/approvalTypes';
 
 export function DashboardTiles() {
@@ -18,6 +20,8 @@ export function DashboardTiles() {
   const waitingCount = useSelector(isApprover ? selectWaitingApprovals : selectPendingOrders).length;
   const dueCount = useSelector(selectDueOrders).length;
   const openCount = useSelector(selectOpenOrders).length;
+  const lowStockCount = useSelector(selectLowStockCount);
+  const transferCount = useSelector(selectOpenTransfers).length;
   const priceChanges = useServerData('/reports/price-changes', getRecentPeriod(useSelector(selectToday)));
 
   return (
@@ -37,6 +41,20 @@ export function DashboardTiles() {
         count={dueCount}
         label={t('dashboard.deliveriesDue')}
         onPress={() => openScreen('Deliveries')}
+      />
+      <CountTile
+        icon="package-variant"
+        tone="danger"
+        count={lowStockCount}
+        label={t('stock.lowStock')}
+        onPress={() => openScreen('Stock', { filter: 'low', locationId: undefined })}
+      />
+      <CountTile
+        icon="swap-horizontal-bold"
+        tone="info"
+        count={transferCount}
+        label={t('transfers.openTile')}
+        onPress={() => openScreen('Transfers')}
       />
       <CountTile
         icon="receipt-text-outline"

@@ -1,2 +1,9 @@
-// STUB
-export const transferRoutes = {};
+import { TransferFormScreen } from './TransferFormScreen';
+import { TransferScreen } from './TransferScreen';
+import { TransfersScreen } from './TransfersScreen';
+
+export const transferRoutes = {
+  Transfers: TransfersScreen,
+  Transfer: TransferScreen,
+  TransferForm: TransferFormScreen,
+};

@@ -1,0 +1,139 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { addPieces, createStockInputSchema, splitStockInput } from '../../domain/stock';
+import { useFormat } from '../../i18n/format';
+import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
+import { FormSheet } from '../forms/FormSheet';
+import { TextField } from '../forms/TextField';
+import { Icon } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+/** Returns `buildInitialValue(quantity, article)` for a `StockFields` of a form. */
+export function useStockInputFormat() {
+  const { formatInput } = useFormat();
+  return (quantity, article) => {
+    const { packs, pieces } = splitStockInput(quantity, article);
+    return { packs: formatInput(packs), pieces: formatInput(pieces) };
+  };
+}
+
+/** The fields of one stock quantity, for `createStockInputSchema`: cases and pieces, pieces, or a weight. */
+export function StockFields({ control, name, label, article, autoFocus = false }) {
+  const { t } = useTranslation();
+  const { formatUnit } = useFormat();
+  const hasCases = article.piecesPerPack > 1 && !article.soldByWeight;
+  const renderField = (part, unit, isFirst) => (
+    <Column grow>
+      <TextField
+        control={control}
+        name={`${name}.${part}`}
+        aria-label={`${label}, ${unit}`}
+        suffix={unit}
+        inputMode="decimal"
+        selectTextOnFocus
+        autoFocus={autoFocus && isFirst}
+      />
+    </Column>
+  );
+
+  return (
+    <Column gap="xs">
+      <Text variant="captionStrong" color="secondary">
+        {label}
+      </Text>
+      <Row gap="sm" align="flex-start">
+        {hasCases ? renderField('packs', t('stock.units.cases'), true) : null}
+        {renderField('pieces', article.soldByWeight ? formatUnit(article.unit) : t('stock.units.pieces'), !hasCases)}
+      </Row>
+    </Column>
+  );
+}
+
+function StockQuantitySheet({ article, value, onSubmit, onClose }) {
+  const { t } = useTranslation();
+  const { formatPack } = useFormat();
+  const buildInitialValue = useStockInputFormat();
+  const form = useForm({
+    defaultValues: { quantity: buildInitialValue(value === '0' ? null : value, article) },
+    resolver: zodResolver(z.object({ quantity: createStockInputSchema(article) })),
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={article.name}
+      subtitle={formatPack(article)}
+      submitLabel={t('actions.done')}
+      guardsInput={false}
+      onSubmit={({ quantity }) => onSubmit(quantity ?? '0')}
+      onClose={onClose}
+    >
+      <StockFields control={form.control} name="quantity" label={t('quantity.label')} article={article} autoFocus />
+    </FormSheet>
+  );
+}
+
+/** `value` is in pieces and `text` is its formatted form. A step is one pack, or with `stepsByPiece` one piece. */
+export function StockStepper({ article, value, text, stepsByPiece = false, onChange }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isTyping, setIsTyping] = useState(false);
+  const { name } = article;
+  const step = stepsByPiece ? 1 : article.piecesPerPack;
+  const canDecrease = Number(value) > 0;
+
+  return (
+    <View style={[styles.stepper, { backgroundColor: colors.primarySoft }]}>
+      <Touchable
+        label={t('quantity.decrease', { name })}
+        disabled={!canDecrease}
+        onPress={() => onChange(addPieces(value, -step))}
+        style={styles.step}
+      >
+        <Icon name="minus" size={18} color={canDecrease ? 'primary' : 'borderStrong'} />
+      </Touchable>
+      <Touchable
+        label={t('quantity.edit', { name, quantity: text })}
+        onPress={() => setIsTyping(true)}
+        style={styles.value}
+      >
+        <Text variant="strong" color="primary" numeric maxFontSizeMultiplier={1.3}>
+          {text}
+        </Text>
+      </Touchable>
+      <Touchable
+        label={t('quantity.increase', { name })}
+        onPress={() => onChange(addPieces(value, step))}
+        style={styles.step}
+      >
+        <Icon name="plus" size={18} />
+      </Touchable>
+      {isTyping ? (
+        <StockQuantitySheet article={article} value={value} onSubmit={onChange} onClose={() => setIsTyping(false)} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { height: TOUCH_TARGET_SIZE, flexDirection: 'row', borderRadius: radii.control },
+  step: {
+    width: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+  value: {
+    minWidth: 2 * TOUCH_TARGET_SIZE,
+    marginHorizontal: -spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
