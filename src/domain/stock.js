@@ -69,7 +69,12 @@ export function buildStockLine({ articleId, qty }, { getDocument, locationId, cu
 }
 
 function addToMap(quantities, key, quantity) {
-  quantities.set(key, Big(quantities.get(key) ?? 0).plus(quantity).toFixed());
+  quantities.set(
+    key,
+    Big(quantities.get(key) ?? 0)
+      .plus(quantity)
+      .toFixed(),
+  );
 }
 
 /** Returns the ids of the articles whose `lines` together exceed the stock at `locationId`. */
@@ -160,7 +165,9 @@ export function createStockInputSchema({ piecesPerPack, packSize, soldByWeight }
     if (packs === null && pieces === null) return null;
     const quantity = soldByWeight
       ? Big(pieces).times(piecesPerPack).div(packSize)
-      : Big(packs ?? 0).times(piecesPerPack).plus(pieces ?? 0);
+      : Big(packs ?? 0)
+          .times(piecesPerPack)
+          .plus(pieces ?? 0);
     return addPieces(quantity.round(QUANTITY_DECIMALS), 0);
   });
 }

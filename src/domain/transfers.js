@@ -17,7 +17,9 @@ export function getTransferTitle(transfer) {
 
 /** The destination bears the cost, so its approvers decide. */
 export function canDecideTransfer(membership, { status, requesterId, toLocationId, value }) {
-  return status === 'requested' && canDecide(membership, { requesterId, locationId: toLocationId, total: value });
+  return (
+    status === 'requested' && canDecide(membership, { requesterId, locationId: toLocationId, total: value })
+  );
 }
 
 /** The event of an approver's decision. Undefined for a transfer within its requester's limit. */
@@ -58,7 +60,8 @@ export function createTransferSchema(membership) {
       error: 'transfers.sameLocation',
     })
     .refine(
-      (values) => coversLocation(membership, values.fromLocationId) || coversLocation(membership, values.toLocationId),
+      (values) =>
+        coversLocation(membership, values.fromLocationId) || coversLocation(membership, values.toLocationId),
       { path: ['toLocationId'], error: 'transfers.ownLocationRequired' },
     );
 }
@@ -70,10 +73,13 @@ export function buildTransferDefaults(initial, { membership, locations, transfer
     (transfer) =>
       transfer.requesterId === membership.userId &&
       ['fromLocationId', 'toLocationId'].every(
-        (field) => isActive('locations', transfer[field]) && (initial[field] ?? transfer[field]) === transfer[field],
+        (field) =>
+          isActive('locations', transfer[field]) && (initial[field] ?? transfer[field]) === transfer[field],
       ),
   );
-  const destinations = locations.filter(({ id }) => id !== initial.fromLocationId && coversLocation(membership, id));
+  const destinations = locations.filter(
+    ({ id }) => id !== initial.fromLocationId && coversLocation(membership, id),
+  );
   const toLocationId =
     initial.toLocationId ?? previous?.toLocationId ?? (destinations.length === 1 ? destinations[0].id : null);
   const articleIds = (initial.lines ?? []).map((line) => line.articleId);

@@ -12,7 +12,9 @@ const PAGE_SIZE = 40;
 /** Searches the replica. `filters` are those of `searchArticles`, and `isInStock`. `showMore` extends the result. */
 export function useArticleSearch(typedText, filters = {}) {
   const { supplierId, categoryId, minPrice, maxPrice, isInStock, includesInactive, sortsByPrice } = filters;
-  const articleIds = useSelector((state) => (isInStock ? selectStockedArticleIds(state) : filters.articleIds));
+  const articleIds = useSelector((state) =>
+    isInStock ? selectStockedArticleIds(state) : filters.articleIds,
+  );
   // Typing stays fluid: the field updates first, and the list follows.
   const text = useDeferredValue(typedText);
   const shards = useSelector(selectArticleShards);

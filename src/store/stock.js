@@ -19,7 +19,8 @@ const selectLevels = (state) => selectors.selectDocuments(state, 'stockLevels');
 export const selectStockLocations = createSelector(
   [(state) => selectors.selectDocuments(state, 'locations'), selectors.selectMembership, selectLevels],
   (locations, membership, levels) => {
-    const hasStock = ({ id }) => levels.some((level) => level.locationId === id && Number(level.quantity) !== 0);
+    const hasStock = ({ id }) =>
+      levels.some((level) => level.locationId === id && Number(level.quantity) !== 0);
     return sortBy(
       locations.filter(
         (location) => stock.seesLocation(membership, location.id) && (location.active || hasStock(location)),

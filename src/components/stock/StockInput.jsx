@@ -50,7 +50,11 @@ export function StockFields({ control, name, label, article, autoFocus = false }
       </Text>
       <Row gap="sm" align="flex-start">
         {hasCases ? renderField('packs', t('stock.units.cases'), true) : null}
-        {renderField('pieces', article.soldByWeight ? formatUnit(article.unit) : t('stock.units.pieces'), !hasCases)}
+        {renderField(
+          'pieces',
+          article.soldByWeight ? formatUnit(article.unit) : t('stock.units.pieces'),
+          !hasCases,
+        )}
       </Row>
     </Column>
   );
@@ -75,7 +79,13 @@ function StockQuantitySheet({ article, value, onSubmit, onClose }) {
       onSubmit={({ quantity }) => onSubmit(quantity ?? '0')}
       onClose={onClose}
     >
-      <StockFields control={form.control} name="quantity" label={t('quantity.label')} article={article} autoFocus />
+      <StockFields
+        control={form.control}
+        name="quantity"
+        label={t('quantity.label')}
+        article={article}
+        autoFocus
+      />
     </FormSheet>
   );
 }
@@ -116,7 +126,12 @@ export function StockStepper({ article, value, text, stepsByPiece = false, onCha
         <Icon name="plus" size={18} />
       </Touchable>
       {isTyping ? (
-        <StockQuantitySheet article={article} value={value} onSubmit={onChange} onClose={() => setIsTyping(false)} />
+        <StockQuantitySheet
+          article={article}
+          value={value}
+          onSubmit={onChange}
+          onClose={() => setIsTyping(false)}
+        />
       ) : null}
     </View>
   );

@@ -11,7 +11,13 @@ export function valueStockLines(inputs, locationId, change, view) {
   const today = getDatePart(convertToLocalTime(change.createdAt, timeZone));
   const context = { getDocument: view.getDocument, locationId, currency, today };
   const lines = inputs.map((input) => buildStockLine(input, context));
-  return { lines, value: sumMoney(lines.map((line) => line.value), currency) };
+  return {
+    lines,
+    value: sumMoney(
+      lines.map((line) => line.value),
+      currency,
+    ),
+  };
 }
 
 export const stockProjections = {

@@ -39,7 +39,9 @@ export function ArticleStockCard({ article }) {
           <ListRow
             key={location.id}
             title={location.name}
-            subtitle={Number(incoming) > 0 && t('fillToPar.incoming', { quantity: formatStock(incoming, article) })}
+            subtitle={
+              Number(incoming) > 0 && t('fillToPar.incoming', { quantity: formatStock(incoming, article) })
+            }
             trailing={
               <RowAmount amount={formatStock(level.quantity, article)}>
                 <StockAlertTag level={level} />

@@ -51,7 +51,12 @@ function ParRow({ entry, canOrder, onChange }) {
         </Text>
       </Column>
       <Row spread wrap gap="sm">
-        <StockStepper article={article} value={onHand} text={formatStock(onHand, article)} onChange={onChange} />
+        <StockStepper
+          article={article}
+          value={onHand}
+          text={formatStock(onHand, article)}
+          onChange={onChange}
+        />
         {packs === '0' ? (
           <Tag tone="success" icon="check" label={t('fillToPar.enough')} />
         ) : (
@@ -59,7 +64,9 @@ function ParRow({ entry, canOrder, onChange }) {
             {t('fillToPar.refill', { quantity })}
           </Text>
         )}
-        {canOrder && packs !== '0' && unitPrice === null ? <Tag tone="warning" label={t('cart.unavailableTitle')} /> : null}
+        {canOrder && packs !== '0' && unitPrice === null ? (
+          <Tag tone="warning" label={t('cart.unavailableTitle')} />
+        ) : null}
       </Row>
     </Column>
   );
@@ -71,7 +78,9 @@ function RefillFooter({ refill }) {
   const currency = useSelector(selectCurrency);
   const { missingEntries, orderableEntries, canOrder, canTransfer } = refill;
   const net = sumMoney(
-    orderableEntries.map(({ packs, unitPrice }) => calculateLineNet({ quantity: packs, unitPrice }, currency)),
+    orderableEntries.map(({ packs, unitPrice }) =>
+      calculateLineNet({ quantity: packs, unitPrice }, currency),
+    ),
     currency,
   );
 
@@ -100,7 +109,12 @@ function RefillFooter({ refill }) {
           />
         ) : null}
         {canOrder ? (
-          <Button grow label={t('fillToPar.addToCart')} disabled={orderableEntries.length === 0} onPress={refill.fillCart} />
+          <Button
+            grow
+            label={t('fillToPar.addToCart')}
+            disabled={orderableEntries.length === 0}
+            onPress={refill.fillCart}
+          />
         ) : null}
       </Row>
     </>
@@ -167,7 +181,11 @@ function ParSheet({ location, locations, rows, onLocationChange }) {
           />
         )}
         empty={
-          <EmptyState icon="format-vertical-align-top" title={t('fillToPar.emptyTitle')} message={t('fillToPar.emptyMessage')} />
+          <EmptyState
+            icon="format-vertical-align-top"
+            title={t('fillToPar.emptyTitle')}
+            message={t('fillToPar.emptyMessage')}
+          />
         }
         refresh={refresh}
       />

@@ -55,7 +55,9 @@ export function LineScanner({ lineCount, renderLine, onFound, onClose }) {
         isPaused={isTyping}
         onScan={handleScan}
       >
-        {articleId === null ? <Tag tone="warning" icon="help-circle-outline" label={t('scan.unknownTitle')} /> : null}
+        {articleId === null ? (
+          <Tag tone="warning" icon="help-circle-outline" label={t('scan.unknownTitle')} />
+        ) : null}
       </Scanner>
       {isTyping ? <TypeCodeSheet onScan={handleScan} onClose={() => setIsTyping(false)} /> : null}
     </Screen>

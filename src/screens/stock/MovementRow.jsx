@@ -60,7 +60,9 @@ export function MovementRow({ movement, article, canOpenCounts }) {
           </Text>
         </RowAmount>
       }
-      onPress={canOpen ? () => openScreen(...getDocumentRoute(movement.sourceEntity, movement.sourceId)) : undefined}
+      onPress={
+        canOpen ? () => openScreen(...getDocumentRoute(movement.sourceEntity, movement.sourceId)) : undefined
+      }
     />
   );
 }

@@ -14,7 +14,12 @@ export function NoteChip({ control }) {
 
   return (
     <>
-      <Chip soft icon="note-text-outline" label={field.value || t('nouns.note')} onPress={() => setIsOpen(true)} />
+      <Chip
+        soft
+        icon="note-text-outline"
+        label={field.value || t('nouns.note')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen ? (
         <InputSheet
           title={t('nouns.note')}

@@ -25,7 +25,13 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { usePagedServerData } from '../../hooks/useServerData';
 import { useStockFormat } from '../../hooks/useStockFormat';
 import { useFormat } from '../../i18n/format';
-import { selectCatalogueProgress, selectCurrency, selectDocumentGetter, selectMembership, selectToday } from '../../store/selectors';
+import {
+  selectCatalogueProgress,
+  selectCurrency,
+  selectDocumentGetter,
+  selectMembership,
+  selectToday,
+} from '../../store/selectors';
 import { selectIncomingQuantities } from '../../store/stock';
 import { joinDetails } from '../../utils/text';
 import { MissingDocumentScreen } from '../MissingDocumentScreen';
@@ -71,17 +77,31 @@ function LevelFacts({ article, level, onEdit }) {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormat();
   const formatStock = useStockFormat();
-  const formatThreshold = (quantity) => (quantity === null ? t('stock.notSet') : formatStock(quantity, article));
+  const formatThreshold = (quantity) =>
+    quantity === null ? t('stock.notSet') : formatStock(quantity, article);
 
   return (
     <Card>
       <DetailRow label={t('stock.minimum')} value={formatThreshold(level.minQuantity)} />
       <DetailRow label={t('stock.par')} value={formatThreshold(level.parQuantity)} />
       {level.averageCost === null ? null : (
-        <DetailRow label={t('stock.averageCost')} value={formatMoney(level.averageCost * article.piecesPerPack)} />
+        <DetailRow
+          label={t('stock.averageCost')}
+          value={formatMoney(level.averageCost * article.piecesPerPack)}
+        />
       )}
-      {level.countedAt ? <DetailRow label={t('stock.lastCounted')} value={formatDateTime(level.countedAt)} /> : null}
-      {onEdit ? <Button compact variant="soft" icon="tune-vertical" label={t('stock.thresholds.edit')} onPress={onEdit} /> : null}
+      {level.countedAt ? (
+        <DetailRow label={t('stock.lastCounted')} value={formatDateTime(level.countedAt)} />
+      ) : null}
+      {onEdit ? (
+        <Button
+          compact
+          variant="soft"
+          icon="tune-vertical"
+          label={t('stock.thresholds.edit')}
+          onPress={onEdit}
+        />
+      ) : null}
     </Card>
   );
 }
@@ -94,7 +114,10 @@ function LevelDetails({ article, location }) {
   const level = getStockLevel(useSelector(selectDocumentGetter), article.id, location.id);
   const incoming = useSelector(selectIncomingQuantities).get(level.id) ?? '0';
   const hasOtherLocation = useActiveDocuments('locations').some(({ id }) => id !== location.id);
-  const movements = usePagedServerData('/stock-movements', { articleId: article.id, locationId: location.id });
+  const movements = usePagedServerData('/stock-movements', {
+    articleId: article.id,
+    locationId: location.id,
+  });
   const refresh = usePullToRefresh(movements);
   const [isEditing, setIsEditing] = useState(false);
 
@@ -118,7 +141,12 @@ function LevelDetails({ article, location }) {
         <Button
           grow
           label={t('transfers.action')}
-          onPress={() => openScreen('TransferForm', { [transferEnd]: location.id, lines: buildLines(article.piecesPerPack) })}
+          onPress={() =>
+            openScreen('TransferForm', {
+              [transferEnd]: location.id,
+              lines: buildLines(article.piecesPerPack),
+            })
+          }
         />
       ) : null}
     </Row>
@@ -146,8 +174,12 @@ function LevelDetails({ article, location }) {
         header={
           <>
             <LevelSummary article={article} level={level} incoming={incoming} />
-            {level.isPending ? <Notice tone="warning" icon="cloud-upload-outline" message={t('stock.includesUnsent')} /> : null}
-            {Number(level.quantity) < 0 ? <Notice tone="danger" icon="alert-outline" message={t('stock.negativeHint')} /> : null}
+            {level.isPending ? (
+              <Notice tone="warning" icon="cloud-upload-outline" message={t('stock.includesUnsent')} />
+            ) : null}
+            {Number(level.quantity) < 0 ? (
+              <Notice tone="danger" icon="alert-outline" message={t('stock.negativeHint')} />
+            ) : null}
             <LevelFacts
               article={article}
               level={level}
@@ -165,7 +197,11 @@ function LevelDetails({ article, location }) {
         )}
         empty={
           movements.data ? (
-            <EmptyState icon="swap-vertical" title={t('stock.noMovementsTitle')} message={t('stock.noMovementsMessage')} />
+            <EmptyState
+              icon="swap-vertical"
+              title={t('stock.noMovementsTitle')}
+              message={t('stock.noMovementsMessage')}
+            />
           ) : (
             <PendingResult result={movements} rowCount={3} />
           )
@@ -175,7 +211,12 @@ function LevelDetails({ article, location }) {
         refresh={refresh}
       />
       {isEditing ? (
-        <ThresholdSheet article={article} location={location} level={level} onClose={() => setIsEditing(false)} />
+        <ThresholdSheet
+          article={article}
+          location={location}
+          level={level}
+          onClose={() => setIsEditing(false)}
+        />
       ) : null}
     </Screen>
   );

@@ -83,7 +83,17 @@ function OrderListSheet({ orderLists, onAdd, onClose }) {
  * The screen of a form that collects articles by search, scan or order list. `editor` is the result of
  * `useStockLines`, `fields` go above the lines, and `children` are sheets.
  */
-export function StockLineForm({ title, editor, fields, stepsByPiece = false, offersOrderLists = false, footerNote, submitLabel, onSubmit, children }) {
+export function StockLineForm({
+  title,
+  editor,
+  fields,
+  stepsByPiece = false,
+  offersOrderLists = false,
+  footerNote,
+  submitLabel,
+  onSubmit,
+  children,
+}) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { showMessage } = useFeedback();
@@ -120,14 +130,23 @@ export function StockLineForm({ title, editor, fields, stepsByPiece = false, off
           const line = editor.lines.find((entry) => entry.articleId === articleId);
           return line ? renderLine(line) : null;
         }}
-        onFound={({ article, pieceCount }) => editor.addLines([{ articleId: article.id, qty: String(pieceCount) }])}
+        onFound={({ article, pieceCount }) =>
+          editor.addLines([{ articleId: article.id, qty: String(pieceCount) }])
+        }
         onClose={() => editor.setIsScanning(false)}
       />
     );
   }
 
   const renderSourceButton = (icon, label, onPress) => (
-    <Button grow compact variant="outline" icon={isNarrow ? undefined : icon} label={label} onPress={onPress} />
+    <Button
+      grow
+      compact
+      variant="outline"
+      icon={isNarrow ? undefined : icon}
+      label={label}
+      onPress={onPress}
+    />
   );
   return (
     <Screen
@@ -170,8 +189,12 @@ export function StockLineForm({ title, editor, fields, stepsByPiece = false, off
           </Text>
         }
       />
-      {openSheet === 'search' ? <LinePickerSheet editor={editor} stepsByPiece={stepsByPiece} onClose={closeSheet} /> : null}
-      {openSheet === 'list' ? <OrderListSheet orderLists={orderLists} onAdd={editor.addLines} onClose={closeSheet} /> : null}
+      {openSheet === 'search' ? (
+        <LinePickerSheet editor={editor} stepsByPiece={stepsByPiece} onClose={closeSheet} />
+      ) : null}
+      {openSheet === 'list' ? (
+        <OrderListSheet orderLists={orderLists} onAdd={editor.addLines} onClose={closeSheet} />
+      ) : null}
       {children}
     </Screen>
   );

@@ -44,7 +44,10 @@ export function StockLineRow({ line, onPress }) {
     >
       {Number(quantity) === Number(line.qty) ? null : (
         <Row>
-          <Tag tone="accent" label={t('transfers.requestedQuantity', { quantity: formatStock(line.qty, line) })} />
+          <Tag
+            tone="accent"
+            label={t('transfers.requestedQuantity', { quantity: formatStock(line.qty, line) })}
+          />
         </Row>
       )}
     </ListRow>
@@ -52,21 +55,35 @@ export function StockLineRow({ line, onPress }) {
 }
 
 /** A line whose `quantity` leaves `locationId`. It shows the stock there if the member sees it. */
-export function EditableStockLineRow({ line, quantity, locationId, detail, isShort, stepsByPiece, onChange, onRemove }) {
+export function EditableStockLineRow({
+  line,
+  quantity,
+  locationId,
+  detail,
+  isShort,
+  stepsByPiece,
+  onChange,
+  onRemove,
+}) {
   const { t } = useTranslation();
   const { formatPack } = useFormat();
   const formatStock = useStockFormat();
   const getDocument = useSelector(selectDocumentGetter);
   const membership = useSelector(selectMembership);
   const isStockKnown = Boolean(locationId) && seesLocation(membership, locationId);
-  const available = isStockKnown && formatStock(getStockLevel(getDocument, line.articleId, locationId).quantity, line);
+  const available =
+    isStockKnown && formatStock(getStockLevel(getDocument, line.articleId, locationId).quantity, line);
 
   return (
     <Column gap="sm" style={styles.row}>
       <Column>
         <Text variant="label">{line.name}</Text>
         <Text variant="caption" color="secondary">
-          {joinDetails(formatPack(line), detail, available && !isShort && t('stock.available', { quantity: available }))}
+          {joinDetails(
+            formatPack(line),
+            detail,
+            available && !isShort && t('stock.available', { quantity: available }),
+          )}
         </Text>
         {isShort ? (
           <Text variant="captionStrong" color="danger">

@@ -36,8 +36,12 @@ export function StockRow({ row: { article, level, value }, incoming, onPress }) 
       {hasAlert || level.isPending ? (
         <Row wrap gap="xs">
           <StockAlertTag level={level} />
-          {hasAlert && Number(incoming) > 0 ? <Tag icon="truck-delivery-outline" label={t('stock.onOrder')} /> : null}
-          {level.isPending ? <Tag tone="warning" icon="cloud-upload-outline" label={t('orders.status.draft')} /> : null}
+          {hasAlert && Number(incoming) > 0 ? (
+            <Tag icon="truck-delivery-outline" label={t('stock.onOrder')} />
+          ) : null}
+          {level.isPending ? (
+            <Tag tone="warning" icon="cloud-upload-outline" label={t('orders.status.draft')} />
+          ) : null}
         </Row>
       ) : null}
     </ListRow>

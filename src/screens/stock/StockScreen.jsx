@@ -26,6 +26,7 @@ import { selectIncomingQuantities, selectStockLocations, selectStockRows } from 
 import { groupBy } from '../../utils/collections';
 import { joinDetails, splitSearchWords } from '../../utils/text';
 import { RefusedChangesNotice } from '../settings/RefusedChangesNotice';
+import { StockDownloadButton } from '../stockReports/StockDownloadButton';
 
 const FILTERS = { low: (row) => row.isLow, negative: (row) => row.isNegative };
 
@@ -41,10 +42,18 @@ function StockSummary({ rows, location }) {
       <Column>
         <Eyebrow color="onBrandMuted">{t('stock.value')}</Eyebrow>
         <Text variant="display" color="onBrand" numeric>
-          {formatMoney(sumMoney(rows.map((row) => row.value), currency))}
+          {formatMoney(
+            sumMoney(
+              rows.map((row) => row.value),
+              currency,
+            ),
+          )}
         </Text>
         <Text variant="caption" color="onBrandMuted">
-          {joinDetails(location?.name ?? t('stock.allLocations'), t('counts.articles', { count: articleCount }))}
+          {joinDetails(
+            location?.name ?? t('stock.allLocations'),
+            t('counts.articles', { count: articleCount }),
+          )}
         </Text>
       </Column>
     </Card>
@@ -57,7 +66,12 @@ function EmptyStock({ filter, isSearching, onClear }) {
   if (useSelector(selectCatalogueProgress) !== null) return <SkeletonRows />;
   if (isSearching || filter === 'negative') return <NoResults onClear={onClear} />;
   return filter === 'low' ? (
-    <EmptyState icon="check-all" tone="success" title={t('stock.noLowTitle')} message={t('stock.noLowMessage')} />
+    <EmptyState
+      icon="check-all"
+      tone="success"
+      title={t('stock.noLowTitle')}
+      message={t('stock.noLowMessage')}
+    />
   ) : (
     <EmptyState
       icon="warehouse"
@@ -101,7 +115,9 @@ function StockActionsButton({ locationId }) {
   return (
     <>
       <IconButton icon="plus" variant="action" label={t('stock.actions')} onPress={() => setIsOpen(true)} />
-      {isOpen ? <ActionSheet title={t('stock.actions')} actions={actions} onClose={() => setIsOpen(false)} /> : null}
+      {isOpen ? (
+        <ActionSheet title={t('stock.actions')} actions={actions} onClose={() => setIsOpen(false)} />
+      ) : null}
     </>
   );
 }
@@ -161,10 +177,16 @@ export function StockScreen({ navigation, route }) {
     navigation.setParams({ filter: undefined, locationId: undefined });
   }
 
+  const actions = (
+    <>
+      {locationRows.length > 0 ? <StockDownloadButton locationId={location?.id} /> : null}
+      <StockActionsButton locationId={location?.id} />
+    </>
+  );
   return (
     <Screen
       header={
-        <Header large title={t('menu.stock')} actions={<StockActionsButton locationId={location?.id} />}>
+        <Header large title={t('menu.stock')} actions={actions}>
           <SearchField label={t('stock.search')} value={typedText} onChange={setTypedText} />
           <ChipRow>
             {locations.length > 1 ? (
@@ -199,7 +221,9 @@ export function StockScreen({ navigation, route }) {
             <StockRow
               row={item}
               incoming={incomingQuantities.get(item.id)}
-              onPress={() => openScreen('StockLevel', { articleId: item.article.id, locationId: item.location.id })}
+              onPress={() =>
+                openScreen('StockLevel', { articleId: item.article.id, locationId: item.location.id })
+              }
             />
           )
         }

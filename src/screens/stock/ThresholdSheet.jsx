@@ -35,7 +35,13 @@ export function ThresholdSheet({ article, location, level, onClose }) {
       onSubmit={saveThresholds}
       onClose={onClose}
     >
-      <StockFields control={form.control} name="minQuantity" label={t('stock.minimum')} article={article} autoFocus />
+      <StockFields
+        control={form.control}
+        name="minQuantity"
+        label={t('stock.minimum')}
+        article={article}
+        autoFocus
+      />
       <StockFields control={form.control} name="parQuantity" label={t('stock.par')} article={article} />
       <Text variant="caption" color="secondary">
         {t('stock.thresholds.hint')}

@@ -46,7 +46,9 @@ export function WriteOffFormScreen({ navigation, route }) {
   const { locationId, reason } = useWatch({ control });
   const { isDirty } = useFormState({ control });
   const editor = useStockLines(initial.lines, locationId);
-  const { allowLeaving, discardSheet } = useDiscardGuard(!editor.isScanning && (isDirty || editor.lines.length > 0));
+  const { allowLeaving, discardSheet } = useDiscardGuard(
+    !editor.isScanning && (isDirty || editor.lines.length > 0),
+  );
   const [unconfirmedValues, setUnconfirmedValues] = useState(null);
 
   async function saveWriteOff(values, allowNegativeStock) {
@@ -73,7 +75,12 @@ export function WriteOffFormScreen({ navigation, route }) {
             value={reason}
             onChange={(value) => form.setValue('reason', value)}
           />
-          <SelectField control={control} name="locationId" label={t('nouns.location')} options={buildOptions(locations)} />
+          <SelectField
+            control={control}
+            name="locationId"
+            label={t('nouns.location')}
+            options={buildOptions(locations)}
+          />
           <Row wrap gap="sm">
             <NoteChip control={control} />
           </Row>

@@ -21,7 +21,11 @@ export function WriteOffScreen({ route }) {
   const { formatMoney, formatDateTime } = useFormat();
   const openScreen = useOpenScreen();
   const refresh = usePullToRefresh();
-  const { document: writeOff, result } = useDocumentOrFetch('writeOffs', '/write-offs', route.params.writeOffId);
+  const { document: writeOff, result } = useDocumentOrFetch(
+    'writeOffs',
+    '/write-offs',
+    route.params.writeOffId,
+  );
   const title = `${t('transactions.types.writeOff.singular')} ${writeOff?.number ?? ''}`.trim();
 
   return (
@@ -36,7 +40,10 @@ export function WriteOffScreen({ route }) {
                   <Text variant="display" color="onBrand" numeric>
                     {formatMoney(writeOff.value)}
                   </Text>
-                  <Tag tone={WRITE_OFF_STATUS_TONES[writeOff.reason]} label={t(`writeOffs.status.${writeOff.reason}`)} />
+                  <Tag
+                    tone={WRITE_OFF_STATUS_TONES[writeOff.reason]}
+                    label={t(`writeOffs.status.${writeOff.reason}`)}
+                  />
                 </Row>
                 <Text variant="caption" color="onBrandMuted">
                   {joinDetails(formatDateTime(writeOff.createdAt), writeOff.byName)}
@@ -52,7 +59,9 @@ export function WriteOffScreen({ route }) {
           renderItem={(line) => (
             <StockLineRow
               line={line}
-              onPress={() => openScreen('StockLevel', { articleId: line.articleId, locationId: writeOff.locationId })}
+              onPress={() =>
+                openScreen('StockLevel', { articleId: line.articleId, locationId: writeOff.locationId })
+              }
             />
           )}
           refresh={refresh}

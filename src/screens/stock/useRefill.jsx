@@ -43,7 +43,9 @@ export function useRefill(location, rows, { onHandQuantities = {}, onLeave } = {
   const orderableEntries = missingEntries.filter((entry) => entry.unitPrice !== null);
   const isOwnLocation = coversLocation(membership, location.id);
   const otherCartLocation =
-    cart.lines.length > 0 && cart.locationId !== location.id ? getDocument('locations', cart.locationId) : undefined;
+    cart.lines.length > 0 && cart.locationId !== location.id
+      ? getDocument('locations', cart.locationId)
+      : undefined;
 
   function openRoute(...route) {
     onLeave?.();

@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { sumMoney } from '../../domain/money';
-import { buildStockLine, listShortArticleIds, MAX_STOCK_LINE_COUNT, mergeStockLines, seesLocation } from '../../domain/stock';
+import {
+  buildStockLine,
+  listShortArticleIds,
+  MAX_STOCK_LINE_COUNT,
+  mergeStockLines,
+  seesLocation,
+} from '../../domain/stock';
 import { selectCurrency, selectDocumentGetter, selectMembership, selectToday } from '../../store/selectors';
 
 /** The lines of a form whose goods leave `locationId`, which is null until it is chosen. */
@@ -23,7 +29,10 @@ export function useStockLines(initialInputs, locationId) {
     setIsScanning,
     /** The lines of the payload. A line at 0 is left out. */
     inputs: inputs.filter((input) => Number(input.qty) > 0),
-    value: sumMoney(lines.map((line) => line.value), currency),
+    value: sumMoney(
+      lines.map((line) => line.value),
+      currency,
+    ),
     shortArticleIds: isStockKnown ? listShortArticleIds(inputs, locationId, getDocument) : [],
     /** Puts the `addedInputs` whose article has no line yet at the top. */
     addLines: (addedInputs) =>
@@ -33,7 +42,10 @@ export function useStockLines(initialInputs, locationId) {
         return [...newInputs.slice(0, MAX_STOCK_LINE_COUNT - current.length), ...current];
       }),
     setQuantity: (articleId, qty) =>
-      setInputs((current) => current.map((input) => (input.articleId === articleId ? { articleId, qty } : input))),
-    removeLine: (articleId) => setInputs((current) => current.filter((input) => input.articleId !== articleId)),
+      setInputs((current) =>
+        current.map((input) => (input.articleId === articleId ? { articleId, qty } : input)),
+      ),
+    removeLine: (articleId) =>
+      setInputs((current) => current.filter((input) => input.articleId !== articleId)),
   };
 }

@@ -39,14 +39,19 @@ function TransferApprovalCard({ document: transfer }) {
   const costCentre = useDocument('costCentres', transfer.costCentreId);
   const duration = formatDuration(transfer.createdAt, useSelector(selectNow));
   const lastComment = transfer.comments[transfer.comments.length - 1];
-  const commentKey = lastComment?.byUserId === transfer.requesterId ? 'approvals.answered' : 'approvals.askedQuestion';
+  const commentKey =
+    lastComment?.byUserId === transfer.requesterId ? 'approvals.answered' : 'approvals.askedQuestion';
   const openTransfer = () => openScreen('Transfer', { transferId: transfer.id });
 
   return (
     <ApprovalCard
       leading={<IconTile icon="swap-horizontal-bold" tone="info" />}
       title={getTransferTitle(transfer)}
-      subtitle={joinDetails(transfer.requesterName, costCentre?.name, t('counts.articles', { count: transfer.lines.length }))}
+      subtitle={joinDetails(
+        transfer.requesterName,
+        costCentre?.name,
+        t('counts.articles', { count: transfer.lines.length }),
+      )}
       amount={formatMoney(transfer.value)}
       onOpen={openTransfer}
     >
@@ -55,10 +60,16 @@ function TransferApprovalCard({ document: transfer }) {
         <Tag tone="secondary" icon="clock-outline" label={t('approvals.waitingFor', { duration })} />
       </Row>
       <Text variant="caption" color="secondary" numberOfLines={2}>
-        {transfer.note ? t('text.quoted', { text: transfer.note }) : joinDetails(...transfer.lines.map((line) => line.name))}
+        {transfer.note
+          ? t('text.quoted', { text: transfer.note })
+          : joinDetails(...transfer.lines.map((line) => line.name))}
       </Text>
       {lastComment ? (
-        <Notice icon="comment-text-outline" message={t(commentKey, { text: lastComment.text })} onPress={openTransfer} />
+        <Notice
+          icon="comment-text-outline"
+          message={t(commentKey, { text: lastComment.text })}
+          onPress={openTransfer}
+        />
       ) : null}
       <DecisionButtons compact {...decisionProps} />
     </ApprovalCard>

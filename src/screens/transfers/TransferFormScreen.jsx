@@ -42,7 +42,12 @@ function TransferFields({ control }) {
           />
         </Column>
         <Column grow={!isNarrow}>
-          <SelectField control={control} name="toLocationId" label={t('transfers.to')} options={buildOptions(locations)} />
+          <SelectField
+            control={control}
+            name="toLocationId"
+            label={t('transfers.to')}
+            options={buildOptions(locations)}
+          />
         </Column>
       </Container>
       <Row wrap gap="sm">
@@ -74,10 +79,14 @@ export function TransferFormScreen({ navigation, route }) {
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const editor = useStockLines(route.params?.lines, useWatch({ control, name: 'fromLocationId' }));
-  const { allowLeaving, discardSheet } = useDiscardGuard(!editor.isScanning && (isDirty || editor.lines.length > 0));
+  const { allowLeaving, discardSheet } = useDiscardGuard(
+    !editor.isScanning && (isDirty || editor.lines.length > 0),
+  );
 
   const submit = form.handleSubmit(async (values) => {
-    const result = await runAction(requestTransfer({ ...values, lines: editor.inputs }), { message: t('transfers.requested') });
+    const result = await runAction(requestTransfer({ ...values, lines: editor.inputs }), {
+      message: t('transfers.requested'),
+    });
     if (!result) return;
     allowLeaving();
     navigation.replace('Transfer', { transferId: result.value });
@@ -89,7 +98,9 @@ export function TransferFormScreen({ navigation, route }) {
       editor={editor}
       offersOrderLists
       fields={<TransferFields control={control} />}
-      footerNote={isWithinLimit(editor.value, membership.approvalLimit) ? undefined : t('transfers.needsApproval')}
+      footerNote={
+        isWithinLimit(editor.value, membership.approvalLimit) ? undefined : t('transfers.needsApproval')
+      }
       submitLabel={t('transfers.request')}
       onSubmit={submit}
     >

@@ -30,7 +30,8 @@ import { EditableStockLineRow, StockLineRow } from '../stock/StockLineRow';
 function CancellationSheet({ transfer, isOwn, onClose }) {
   const { t } = useTranslation();
   const runAction = useAction();
-  const cancel = (reason) => runAction(cancelTransfer(transfer.id, reason), { message: t('transfers.cancelled') });
+  const cancel = (reason) =>
+    runAction(cancelTransfer(transfer.id, reason), { message: t('transfers.cancelled') });
 
   return isOwn ? (
     <ConfirmSheet
@@ -105,7 +106,9 @@ function TransferDetails({ transfer, editedQuantities, onEdit }) {
         locationId={fromLocationId}
         detail={t('transfers.requestedQuantity', { quantity: formatStock(line.qty, line) })}
         isShort={shortArticleIds.includes(line.articleId)}
-        onChange={(quantity) => onEdit(quantities.map((other, otherIndex) => (otherIndex === index ? quantity : other)))}
+        onChange={(quantity) =>
+          onEdit(quantities.map((other, otherIndex) => (otherIndex === index ? quantity : other)))
+        }
       />
     ) : (
       <StockLineRow line={line} onPress={() => openScreen('Article', { articleId: line.articleId })} />
@@ -119,7 +122,11 @@ function TransferDetails({ transfer, editedQuantities, onEdit }) {
           subtitle={`${t('transactions.types.transfer.singular')} ${transfer.number ?? ''}`.trim()}
           actions={
             permissions.canCancel ? (
-              <IconButton icon="cancel" label={t('transfers.cancel')} onPress={() => setOpenSheet('cancel')} />
+              <IconButton
+                icon="cancel"
+                label={t('transfers.cancel')}
+                onPress={() => setOpenSheet('cancel')}
+              />
             ) : null
           }
         />
@@ -136,7 +143,9 @@ function TransferDetails({ transfer, editedQuantities, onEdit }) {
       {openSheet === 'shortage' ? (
         <ShortageSheet articleIds={shortArticleIds} onConfirm={() => book(true)} onClose={closeSheet} />
       ) : null}
-      {openSheet === 'cancel' ? <CancellationSheet transfer={transfer} isOwn={permissions.isOwn} onClose={closeSheet} /> : null}
+      {openSheet === 'cancel' ? (
+        <CancellationSheet transfer={transfer} isOwn={permissions.isOwn} onClose={closeSheet} />
+      ) : null}
       {discardSheet}
     </Screen>
   );
@@ -145,7 +154,11 @@ function TransferDetails({ transfer, editedQuantities, onEdit }) {
 /** The route's parameter `quantities` holds the quantities to book once they differ from the request. */
 export function TransferScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { document: transfer, result } = useDocumentOrFetch('transfers', '/transfers', route.params.transferId);
+  const { document: transfer, result } = useDocumentOrFetch(
+    'transfers',
+    '/transfers',
+    route.params.transferId,
+  );
 
   return transfer ? (
     <TransferDetails

@@ -48,7 +48,10 @@ function ProgressCard({ transfer }) {
       <Row aria-hidden gap="xs" align="flex-start">
         {STEPS.map((step) => (
           <Column key={step} gap="xs" grow>
-            <Meter trackColor="brandControl" segments={[{ share: hasReached(step) ? 1 : 0, color: 'action' }]} />
+            <Meter
+              trackColor="brandControl"
+              segments={[{ share: hasReached(step) ? 1 : 0, color: 'action' }]}
+            />
             <Text variant="micro" color="onBrandMuted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {t(`transfers.status.${step}`)}
             </Text>
@@ -74,7 +77,11 @@ function NextStepNotice({ transfer, permissions }) {
   }
   if (transfer.status !== 'requested') {
     return comment ? (
-      <Notice tone="danger" icon="close-circle-outline" message={`${byName}: ${t('text.quoted', { text: comment })}`} />
+      <Notice
+        tone="danger"
+        icon="close-circle-outline"
+        message={`${byName}: ${t('text.quoted', { text: comment })}`}
+      />
     ) : null;
   }
   if (permissions.canDecide) return null;
@@ -95,7 +102,11 @@ function TransferThread({ transfer, canComment }) {
 
   return (
     <>
-      <CommentThread comments={transfer.comments} ownUserId={userId} onReply={canComment ? () => setIsReplying(true) : undefined} />
+      <CommentThread
+        comments={transfer.comments}
+        ownUserId={userId}
+        onReply={canComment ? () => setIsReplying(true) : undefined}
+      />
       {isReplying ? (
         <InputSheet
           title={t('orders.reply')}
@@ -116,7 +127,9 @@ export function TransferSummary({ transfer, permissions }) {
   const { t } = useTranslation();
   const { formatError } = useFormat();
   const openScreen = useOpenScreen();
-  const refusals = useSelector(selectRefusedChanges).filter((change) => change.payload?.transferId === transfer.id);
+  const refusals = useSelector(selectRefusedChanges).filter(
+    (change) => change.payload?.transferId === transfer.id,
+  );
 
   return (
     <>
@@ -131,7 +144,9 @@ export function TransferSummary({ transfer, permissions }) {
           onPress={() => openScreen('PendingChanges')}
         />
       ))}
-      {transfer.isPending ? <Notice tone="warning" icon="cloud-upload-outline" message={t('result.outcomes.draft')} /> : null}
+      {transfer.isPending ? (
+        <Notice tone="warning" icon="cloud-upload-outline" message={t('result.outcomes.draft')} />
+      ) : null}
       <NextStepNotice transfer={transfer} permissions={permissions} />
       {transfer.note ? (
         <Card title={t('nouns.note')}>
@@ -153,7 +168,10 @@ export function TransferFacts({ transfer }) {
     icon: EVENT_ICONS[event.status],
     tone: TRANSFER_STATUS_TONES[event.status],
     title: t(`transfers.status.${event.status}`),
-    subtitle: joinDetails(formatDateTime(event.at), event.isAutomatic ? t('transfers.withinLimit') : event.byName),
+    subtitle: joinDetails(
+      formatDateTime(event.at),
+      event.isAutomatic ? t('transfers.withinLimit') : event.byName,
+    ),
     comment: event.comment && t('text.quoted', { text: event.comment }),
   }));
 

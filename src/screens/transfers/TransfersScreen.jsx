@@ -34,7 +34,10 @@ function TransferRow({ transfer, direction }) {
   const isNarrow = useIsNarrow();
   const isIncoming = direction === 'in';
   const tile = (
-    <IconTile icon={isIncoming ? 'tray-arrow-down' : 'tray-arrow-up'} tone={transfer.closedAt ? 'primary' : 'accent'} />
+    <IconTile
+      icon={isIncoming ? 'tray-arrow-down' : 'tray-arrow-up'}
+      tone={transfer.closedAt ? 'primary' : 'accent'}
+    />
   );
 
   return (
@@ -61,8 +64,12 @@ function useInitialSelection() {
   const membership = useSelector(selectMembership);
   const transfers = useSelector(selectTransfers);
   const [bookableTransfer] = useSelector(selectTransfersToBook);
-  const transfer = bookableTransfer ?? transfers.find(({ requesterId }) => requesterId === membership.userId) ?? transfers[0];
-  const isOutgoing = Boolean(bookableTransfer) || (transfer && !coversLocation(membership, transfer.toLocationId));
+  const transfer =
+    bookableTransfer ??
+    transfers.find(({ requesterId }) => requesterId === membership.userId) ??
+    transfers[0];
+  const isOutgoing =
+    Boolean(bookableTransfer) || (transfer && !coversLocation(membership, transfer.toLocationId));
   const direction = isOutgoing ? 'out' : 'in';
   return { direction, locationId: transfer?.[LOCATION_FIELDS[direction]] };
 }
@@ -109,7 +116,10 @@ export function TransfersScreen() {
           />
           {locations.length > 1 ? (
             <ChipChoice
-              options={locations.map(({ id, name }) => ({ value: id, label: appendOpenCount(name, locationField, id) }))}
+              options={locations.map(({ id, name }) => ({
+                value: id,
+                label: appendOpenCount(name, locationField, id),
+              }))}
               value={location.id}
               onChange={(id) => setSelection({ direction, locationId: id })}
             />

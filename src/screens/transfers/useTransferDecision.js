@@ -13,12 +13,15 @@ export function useTransferDecision(transfer) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const runAction = useAction();
-  const approvedMessage = useSelector(selectIsOffline) ? t('approvals.approvedOffline') : t('transfers.approved');
+  const approvedMessage = useSelector(selectIsOffline)
+    ? t('approvals.approvedOffline')
+    : t('transfers.approved');
 
   return {
     subject: joinDetails(getTransferTitle(transfer), formatMoney(transfer.value)),
     onApprove: () => runAction(decideTransfer(transfer.id, 'approve'), { message: approvedMessage }),
-    onReject: (reason) => runAction(decideTransfer(transfer.id, 'reject', reason), { message: t('transfers.rejected') }),
+    onReject: (reason) =>
+      runAction(decideTransfer(transfer.id, 'reject', reason), { message: t('transfers.rejected') }),
     onAsk: (text) => runAction(commentOnTransfer(transfer.id, text), { message: t('approvals.asked') }),
   };
 }
