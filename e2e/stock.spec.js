@@ -8,7 +8,12 @@ const TONIC_BARCODE = '4006381333931';
 /** Receives 3 cases of 12 tonic water into the main store, and adds a bar. */
 async function setUpStock({ admin, location, createArticle, submitOrder }) {
   const bar = await admin.post('/locations', { name: 'Lobby bar', type: 'outlet' });
-  const tonic = await createArticle({ name: 'Tonic water', unitPrice: '24.00', packSize: '12', piecesPerPack: 12 });
+  const tonic = await createArticle({
+    name: 'Tonic water',
+    unitPrice: '24.00',
+    packSize: '12',
+    piecesPerPack: 12,
+  });
   await admin.post('/barcode-assignments', { articleId: tonic.id, code: TONIC_BARCODE });
   const order = await submitOrder([tonic, '3']);
   await admin.post('/goods-receipts', {
@@ -18,7 +23,9 @@ async function setUpStock({ admin, location, createArticle, submitOrder }) {
 
   async function getQuantities() {
     const levels = await admin.listItems('/stock-levels');
-    return [location, bar].map(({ id }) => Number(levels.find((level) => level.locationId === id)?.quantity ?? 0));
+    return [location, bar].map(({ id }) =>
+      Number(levels.find((level) => level.locationId === id)?.quantity ?? 0),
+    );
   }
 
   return { bar, tonic, getQuantities };
@@ -52,7 +59,11 @@ test('a storekeeper sets a minimum and writes off waste offline', async ({ hotel
 test('one tap fills the cart to par, less what is on order', async ({ hotel, openPhone }) => {
   const { tonic } = await setUpStock(hotel);
   const thresholds = { minQuantity: '48', parQuantity: '90' };
-  await hotel.admin.post('/stock-thresholds', { articleId: tonic.id, locationId: hotel.location.id, ...thresholds });
+  await hotel.admin.post('/stock-thresholds', {
+    articleId: tonic.id,
+    locationId: hotel.location.id,
+    ...thresholds,
+  });
   await hotel.submitOrder([tonic, '2']);
   const phone = await openPhone(REQUESTER);
   await phone.tap('Low stock: 1');
@@ -108,10 +119,17 @@ test('a scanned transfer is approved, and booked as it was moved', async ({ hote
   await storekeeper.expectText('1 case + 1 requested');
 });
 
-test('a booking that exceeds the stock at sync can be reopened and confirmed', async ({ hotel, openPhone }) => {
+test('a booking that exceeds the stock at sync can be reopened and confirmed', async ({
+  hotel,
+  openPhone,
+}) => {
   const { bar, tonic, getQuantities } = await setUpStock(hotel);
   const lines = [{ articleId: tonic.id, qty: '24' }];
-  const transfer = await hotel.admin.post('/transfers', { fromLocationId: hotel.location.id, toLocationId: bar.id, lines });
+  const transfer = await hotel.admin.post('/transfers', {
+    fromLocationId: hotel.location.id,
+    toLocationId: bar.id,
+    lines,
+  });
   expect(transfer.status).toBe('approved');
   const phone = await openPhone(STOREKEEPER);
   await phone.openFromMore('Transfers');

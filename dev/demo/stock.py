@@ -73,7 +73,9 @@ def build_pack_lines(levels: list[Any], share: float) -> list[dict[str, Any]]:
     return [line for line in lines if line["qty"]]
 
 
-def request_transfer(hotel: Hotel, outlet_name: str, moment: datetime, lines: list[Any], note: str = "") -> Any:
+def request_transfer(
+    hotel: Hotel, outlet_name: str, moment: datetime, lines: list[Any], note: str = ""
+) -> Any:
     login, cost_centre, _ = OUTLETS[outlet_name]
     return hotel.members[login].apply_at(
         moment,
@@ -140,7 +142,10 @@ def order_slow_movers(hotel: Hotel, moment: datetime) -> None:
             cost_centre_id=hotel.cost_centres["Bar" if supplier_name == "Weinkontor" else "Main kitchen"].id,
             location_id=hotel.locations[STORE].id,
             note="For the summer wedding.",
-            lines=[{"id": uuid4(), "article_id": find_last_pack(hotel, name).id, "quantity": "2"} for name in names],
+            lines=[
+                {"id": uuid4(), "article_id": find_last_pack(hotel, name).id, "quantity": "2"}
+                for name in names
+            ],
         )
 
 
@@ -165,7 +170,10 @@ def build_thresholds(level: Any, *, is_low: bool) -> dict[str, int]:
     packs = level.quantity / level.pieces_per_pack
     minimum = math.floor(packs) + 1 if is_low else math.floor(packs * Decimal("0.6"))
     par = max(minimum + 2, math.ceil(packs)) + (2 if is_low else 0)
-    return {"min_quantity": minimum * level.pieces_per_pack or None, "par_quantity": par * level.pieces_per_pack}
+    return {
+        "min_quantity": minimum * level.pieces_per_pack or None,
+        "par_quantity": par * level.pieces_per_pack,
+    }
 
 
 def create_thresholds(hotel: Hotel) -> None:

@@ -20,7 +20,9 @@ class StockSimulation:
         self.generator = random.Random(seed)
         self.actor = hotel.create_member("requester", "storekeeper", approvalLimit=None)
         self.locations = [hotel.location, hotel.create_location(), hotel.create_location(name="Kitchen")]
-        self.articles = [hotel.create_article(piecesPerPack=count, packSize=str(count)) for count in (1, 6, 12)]
+        self.articles = [
+            hotel.create_article(piecesPerPack=count, packSize=str(count)) for count in (1, 6, 12)
+        ]
         self.expected_quantities = defaultdict(Decimal)
         self.pushed_changes = []
         self.receipts = []
@@ -60,19 +62,31 @@ class StockSimulation:
             }
             for line in order["lines"]
         ]
-        effects = [(article["id"], location_id, Decimal(qty) * article["piecesPerPack"]) for article, qty in lines]
-        receipt_id = self.push_change("goodsReceipt", {"orderId": order["id"], "lines": receipt_lines}, effects)
+        effects = [
+            (article["id"], location_id, Decimal(qty) * article["piecesPerPack"]) for article, qty in lines
+        ]
+        receipt_id = self.push_change(
+            "goodsReceipt", {"orderId": order["id"], "lines": receipt_lines}, effects
+        )
         self.receipts.append((receipt_id, effects))
 
     def reverse_receipt(self):
         if self.receipts:
             receipt_id, effects = self.generator.choice(self.receipts)
-            reversed_effects = [(article_id, location_id, -pieces) for article_id, location_id, pieces in effects]
-            self.push_change("receiptReversal", {"receiptId": receipt_id, "reason": "Wrong order"}, reversed_effects)
+            reversed_effects = [
+                (article_id, location_id, -pieces) for article_id, location_id, pieces in effects
+            ]
+            self.push_change(
+                "receiptReversal", {"receiptId": receipt_id, "reason": "Wrong order"}, reversed_effects
+            )
 
     def request_transfer(self):
         source, destination = self.generator.sample(self.locations, 2)
-        payload = {"fromLocationId": source["id"], "toLocationId": destination["id"], "lines": self.draw_lines()}
+        payload = {
+            "fromLocationId": source["id"],
+            "toLocationId": destination["id"],
+            "lines": self.draw_lines(),
+        }
         self.transfers.append((self.push_change("transfer", payload), payload))
 
     def book_transfer(self):
@@ -86,7 +100,9 @@ class StockSimulation:
             for field, sign in (("fromLocationId", -1), ("toLocationId", 1))
         ]
         payload = {"transferId": transfer_id, "quantities": list(map(str, quantities))}
-        self.push_change("transferBooking", payload | {"allowNegativeStock": self.generator.random() < 0.6}, effects)
+        self.push_change(
+            "transferBooking", payload | {"allowNegativeStock": self.generator.random() < 0.6}, effects
+        )
 
     def write_off_goods(self):
         location_id = self.generator.choice(self.locations)["id"]
@@ -127,4 +143,10 @@ def test_each_level_equals_the_sum_of_its_movements(hotel, seed):
         if (movements := list_movements(hotel, article, location))
     }
     assert quantities == movement_sums == simulation.expected_quantities
-    assert simulation.applied_entities == {"goodsReceipt", "receiptReversal", "transfer", "transferBooking", "writeOff"}
+    assert simulation.applied_entities == {
+        "goodsReceipt",
+        "receiptReversal",
+        "transfer",
+        "transferBooking",
+        "writeOff",
+    }
