@@ -3,6 +3,12 @@ const APP_NAME = process.env.APP_NAME ?? 'Purser';
 const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.purser.mobile';
 const APP_ASSET_DIRECTORY = process.env.APP_ASSET_DIRECTORY ?? './assets';
 const APP_COLOR = process.env.APP_COLOR ?? '#173B6C';
+// Must equal the server's PASSKEY_DOMAIN. Without it, the app offers no passkeys.
+const PASSKEY_DOMAIN = process.env.PASSKEY_DOMAIN ?? getSecureHost(process.env.EXPO_PUBLIC_API_URL);
+
+function getSecureHost(url) {
+  return url?.startsWith('https://') ? new URL(url).hostname : undefined;
+}
 
 const CAMERA_PERMISSION = `${APP_NAME} uses the camera to scan barcodes and to take photos.`;
 
@@ -15,7 +21,10 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${APP_ASSET_DIRECTORY}/icon.png`,
-  ios: { bundleIdentifier: APP_IDENTIFIER },
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    associatedDomains: PASSKEY_DOMAIN ? [`webcredentials:${PASSKEY_DOMAIN}`] : undefined,
+  },
   android: {
     package: APP_IDENTIFIER,
     adaptiveIcon: { foregroundImage: `${APP_ASSET_DIRECTORY}/adaptive-icon.png`, backgroundColor: APP_COLOR },
@@ -55,5 +64,6 @@ module.exports = {
     '@react-native-community/datetimepicker',
     './plugins/withLargeAsyncStorage',
   ],
+  extra: { passkeyDomain: PASSKEY_DOMAIN },
   experiments: { reactCompiler: true },
 };

@@ -20,6 +20,8 @@ export function buildServerEnv({
     JWT_SECRET: settings.JWT_SECRET,
     PUBLIC_URL: apiUrl,
     FILE_STORAGE_DIRECTORY: fileDirectory,
+    // The browser preview's host. A phone needs a public HTTPS domain; see docs/passkeys.md.
+    PASSKEY_DOMAIN: 'localhost',
     LOG_LEVEL: 'WARNING',
     SIGN_IN_LIMIT_PER_ADDRESS: '10000/hour',
     SIGN_IN_LIMIT_PER_CLIENT: '100000/hour',

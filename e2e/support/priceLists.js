@@ -1,6 +1,6 @@
 export async function openPriceListImport(phone) {
-  await phone.openTab(phone.t('menu.masterData'));
-  await phone.tapRow(phone.t('priceLists.title'));
+  await phone.openFromMore(phone.t('menu.masterData'));
+  await phone.tapRow(phone.t('masterData.importPriceList'));
 }
 
 /** On the import's first step, picks a file that holds `content`, which is a string or a buffer. */

@@ -1,8 +1,10 @@
-from typing import Annotated
+from datetime import datetime
+from typing import Annotated, Any
+from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
-from purser.core.schemas import ApiModel, EmailAddress, Note, RequestModel
+from purser.core.schemas import ApiModel, EmailAddress, Name, Note, RequestModel
 from purser.organisations.schemas import UserDocument
 
 
@@ -26,3 +28,20 @@ class Tokens(ApiModel):
 
 class SignInResult(Tokens):
     user: UserDocument
+
+
+class PasskeyVerification(RequestModel):
+    passkey: dict[str, Any] = Field(description="WebAuthn's AuthenticationResponseJSON.")
+
+
+class PasskeyCreate(RequestModel):
+    name: Name
+    credential: dict[str, Any] = Field(description="WebAuthn's RegistrationResponseJSON.")
+
+
+class PasskeyDocument(ApiModel):
+    id: UUID
+    name: str
+    is_backed_up: bool
+    created_at: datetime
+    last_used_at: datetime | None

@@ -37,6 +37,8 @@ MIN_BARCODE_DIGIT_COUNT = 6
 
 EMPTY_MARKERS = {"-", "--", "–", "—", "NA", "N/A", "n/a", "#N/A", "#NV", "NULL", "null", "NaN", "nan", "None"}
 INVISIBLE_PATTERN = re.compile("[\x00-\x08\x0e-\x1b\x7f\xad\u200b\u200e\u200f\u2060\ufeff]")
+# NFKC would do this too, but it also rewrites the ½ and ™ of a name.
+FULL_WIDTH_TO_ASCII = {code: code - 0xFEE0 for code in range(0xFF01, 0xFF5F)}
 # Spreadsheets keep a value as text with `="00417"` or `'00417`.
 TEXT_GUARD_PATTERN = re.compile(r"""="(.*)"|'((?![A-Za-z]).*)""")
 SCIENTIFIC_PATTERN = re.compile(r"[0-9]([.,][0-9]+[eE]\+?|[eE]\+)[0-9]+")
@@ -95,7 +97,7 @@ def clean_cell(cell: str) -> str:
     if isinstance(cell, NumberCell):
         return cell
     if not (cell.isascii() and cell.isprintable()):
-        cell = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", cell))
+        cell = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", cell).translate(FULL_WIDTH_TO_ASCII))
     text = " ".join(cell.split())
     if text.startswith(("=", "'")) and (guard := TEXT_GUARD_PATTERN.fullmatch(text)):
         text = (guard[1] or guard[2] or "").strip()
@@ -129,7 +131,8 @@ def parse_price(row: PriceListRow, cells: Cells, formats: ColumnFormats) -> Deci
         return None
     value = numbers.parse_number(text, formats.decimal_separator)
     if value is None or value > MAX_AMOUNT:
-        row.errors.append(RowError("unitPrice", "invalid", text))
+        code: ErrorCode = "scientific_notation" if SCIENTIFIC_PATTERN.fullmatch(text) else "invalid"
+        row.errors.append(RowError("unitPrice", code, text))
         return None
     return pad_to_two_decimals(value.quantize(PRICE_PRECISION, ROUND_HALF_UP))
 

@@ -37,6 +37,8 @@ DECODING_OPTIONS: dict[str, Any] = {
 # On a tie the earlier one wins, because commas also occur in names and prices.
 DELIMITERS = "\t;|,"
 DELIMITER_SAMPLE_LENGTH = 32_000
+# Some systems leave a stray NUL in a text, while a binary file has many.
+MAX_NUL_SHARE = 0.05
 # SKU, name and price.
 MIN_COLUMN_COUNT = 3
 
@@ -80,7 +82,7 @@ def read_csv(content: bytes) -> Sheet:
     decoded = charset_normalizer.from_bytes(content, **DECODING_OPTIONS).best()
     text = str(decoded)
     sample = text[:DELIMITER_SAMPLE_LENGTH]
-    if decoded is None or "\x00" in sample:
+    if decoded is None or sample.count("\x00") > MAX_NUL_SHARE * len(sample):
         raise UnreadablePriceListError(reason="it is neither XLSX nor text in UTF-8, UTF-16 or Windows-1252")
     delimiter = max(DELIMITERS, key=lambda candidate: count_aligned_rows(sample, candidate))
     if text.count(delimiter) + max(text.count("\n"), text.count("\r")) > limits.MAX_CELL_COUNT:

@@ -22,6 +22,7 @@ def summarise_rows(rows):
     [
         "SKU;Name;Price\n00417;Butter;2,40",
         "00417;Butter;2,40",
+        "SKU;Name;Price\n00417;But\x00ter;\uff12\uff0e\uff14\uff10",
         "SKU\tName\tPrice\r\n00417\tButter\t2.40\r\n",
         "SKU|Name|Price\r00417|Butter|€2.40",
         'SKU, Name, Price\n00417, "Butter", "2,40 EUR"',
@@ -111,6 +112,7 @@ def test_row_numbers_count_title_and_empty_rows():
         ("1,Butter,on request", RowError("unitPrice", "invalid", "on request")),
         ("1,Butter,-2.40", RowError("unitPrice", "invalid", "-2.40")),
         ("4.00638E+12,Butter,2.40", RowError("sku", "scientific_notation", "4.00638E+12")),
+        ("1,Butter,1.25E+03", RowError("unitPrice", "scientific_notation", "1.25E+03")),
         ("1,Butter,2,40", RowError("row", "extra_cells", "40")),
     ],
 )

@@ -1,2 +1,3 @@
-// STUB
-export const passkeyRoutes = {};
+import { PasskeysScreen } from './PasskeysScreen';
+
+export const passkeyRoutes = { Passkeys: PasskeysScreen };

@@ -9,18 +9,18 @@ import { RecentImports } from './RecentImports';
 import { StepHeader } from './StepHeader';
 import { Button } from '../../components/Button';
 import { Card, RowCard } from '../../components/Card';
-import { SelectField } from '../../components/forms/SelectField';
 import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { buildOptions } from '../../components/OptionSheet';
 import { Screen, ScrollBody } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useActiveDocuments } from '../../hooks/useDocuments';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServerData } from '../../hooks/useServerData';
 import { useFormat } from '../../i18n/format';
 import { IMPORTS_PATH, pickPriceList, uploadPriceList } from '../../store/priceLists';
 import { selectIsOffline } from '../../store/selectors';
+import { SupplierField } from '../masterData/SupplierField';
 
 const GUIDE_ICONS = { file: 'file-table-outline', columns: 'table-column', review: 'shield-check-outline' };
 
@@ -99,13 +99,10 @@ export function PriceListImportScreen({ navigation, route }) {
     >
       <ScrollBody refresh={refresh}>
         <Card>
-          <SelectField
-            control={form.control}
-            name="supplierId"
-            label={t('nouns.supplier')}
-            hint={t('priceLists.supplierHint')}
-            options={buildOptions(suppliers)}
-          />
+          <SupplierField control={form.control} />
+          <Text variant="caption" color="secondary">
+            {t('priceLists.supplierHint')}
+          </Text>
         </Card>
         {recentImports.data?.length > 0 ? <RecentImports jobs={recentImports.data} /> : <ImportGuide />}
       </ScrollBody>

@@ -2,10 +2,11 @@ import { ColumnMappingScreen } from './ColumnMappingScreen';
 import { ImportJobScreen } from './ImportJobScreen';
 import { ImportReviewScreen } from './ImportReviewScreen';
 import { PriceListImportScreen } from './PriceListImportScreen';
+import { restrictToAdmins } from '../masterData/restrictToAdmins';
 
 export const priceListRoutes = {
-  PriceListImport: PriceListImportScreen,
-  PriceListColumns: ColumnMappingScreen,
-  PriceListReview: ImportReviewScreen,
-  PriceListJob: ImportJobScreen,
+  PriceListImport: restrictToAdmins(PriceListImportScreen),
+  PriceListColumns: restrictToAdmins(ColumnMappingScreen),
+  PriceListReview: restrictToAdmins(ImportReviewScreen),
+  PriceListJob: restrictToAdmins(ImportJobScreen),
 };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
+import { PasskeyButton } from './PasskeyButton';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -74,6 +75,7 @@ export function CodeStep({ email, onBack }) {
         disabled={isSubmitting}
         onPress={verify}
       />
+      <PasskeyButton onError={setError} />
       <Column>
         <ResendButton email={email} />
         <Button variant="text" compact label={t('signIn.otherAddress')} onPress={onBack} />

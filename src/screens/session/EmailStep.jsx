@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
+import { PasskeyButton } from './PasskeyButton';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/forms/TextField';
 import { Notice } from '../../components/Notice';
@@ -45,6 +46,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
       />
       {error ? <Notice tone="danger" icon="alert-circle-outline" message={formatError(error)} /> : null}
       <Button label={t('signIn.sendCode')} onPress={sendCode} />
+      <PasskeyButton onError={setError} />
     </>
   );
 }
