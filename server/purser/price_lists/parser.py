@@ -30,6 +30,7 @@ from purser.price_lists.limits import MAX_ROW_COUNT
 from purser.price_lists.numbers import DecimalSeparator, NumberCell
 from purser.price_lists.table import build_size_error, read_sheets
 
+PACK_FIELDS = frozenset({"packLabel", "piecesPerPack", "pieceSize", "unit"})
 PRICE_PRECISION = Decimal("0.0001")
 TAX_RATE_DECIMALS = 3
 # Shorter digit strings pass the check digit too often to be taken for a GTIN that lost its zeros.
@@ -37,8 +38,8 @@ MIN_BARCODE_DIGIT_COUNT = 6
 
 EMPTY_MARKERS = {"-", "--", "–", "—", "NA", "N/A", "n/a", "#N/A", "#NV", "NULL", "null", "NaN", "nan", "None"}
 INVISIBLE_PATTERN = re.compile("[\x00-\x08\x0e-\x1b\x7f\xad\u200b\u200e\u200f\u2060\ufeff]")
-# NFKC would do this too, but it also rewrites the ½ and ™ of a name.
-FULL_WIDTH_TO_ASCII = {code: code - 0xFEE0 for code in range(0xFF01, 0xFF5F)}
+# NFKC applies only to these, because it would also rewrite the ½ and ™ of a name.
+FULL_WIDTH_PATTERN = re.compile("[\uff01-\uff5e]+")
 # Spreadsheets keep a value as text with `="00417"` or `'00417`.
 TEXT_GUARD_PATTERN = re.compile(r"""="(.*)"|'((?![A-Za-z]).*)""")
 SCIENTIFIC_PATTERN = re.compile(r"[0-9]([.,][0-9]+[eE]\+?|[eE]\+)[0-9]+")
@@ -93,11 +94,17 @@ class ColumnFormats:
     header_measures: dict[FieldName, str]
 
 
+def narrow_characters(match: re.Match[str]) -> str:
+    return unicodedata.normalize("NFKC", match[0])
+
+
 def clean_cell(cell: str) -> str:
     if isinstance(cell, NumberCell):
         return cell
     if not (cell.isascii() and cell.isprintable()):
-        cell = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", cell).translate(FULL_WIDTH_TO_ASCII))
+        cell = unicodedata.normalize(
+            "NFC", FULL_WIDTH_PATTERN.sub(narrow_characters, INVISIBLE_PATTERN.sub("", cell))
+        )
     text = " ".join(cell.split())
     if text.startswith(("=", "'")) and (guard := TEXT_GUARD_PATTERN.fullmatch(text)):
         text = (guard[1] or guard[2] or "").strip()
@@ -225,7 +232,8 @@ def parse_row(row_number: int, cells: Cells, formats: ColumnFormats) -> PriceLis
     row.barcode = parse_barcode(row, cells)
     row.category = parse_text(row, cells, "category")
     row.tax_rate = parse_tax_rate(row, cells, formats)
-    parse_pack(row, cells, formats)
+    if not PACK_FIELDS.isdisjoint(cells):
+        parse_pack(row, cells, formats)
     return row
 
 

@@ -74,8 +74,8 @@ export function PasskeysScreen() {
     await list.refetch();
   }
 
-  async function remove() {
-    await runAction(removePasskey(passkeyToRemove.id), { message: t('passkeys.removed') });
+  async function remove(passkey) {
+    await runAction(removePasskey(passkey.id), { message: t('passkeys.removed') });
     await list.refetch();
   }
 
@@ -120,7 +120,7 @@ export function PasskeysScreen() {
           title={t('passkeys.removeTitle')}
           message={t('passkeys.removeMessage', { name: passkeyToRemove.name })}
           confirmLabel={t('passkeys.remove')}
-          onConfirm={remove}
+          onConfirm={() => remove(passkeyToRemove)}
           onClose={() => setPasskeyToRemove(null)}
         />
       ) : null}
