@@ -12,7 +12,7 @@ from purser.organisations.records import get_matching_record
 # A supplier user sees only the events of these two sets. Approval and its reasons are internal to the hotel.
 SHARED_EVENT_KINDS = frozenset({"sent", "confirmed", "deliveryNoteAdded", "deliveryNoteRemoved", "closed"})
 # Of these, the comment and the details are internal.
-REDACTED_EVENT_KINDS = frozenset({"partlyReceived", "received", "receiptReversed"})
+REDACTED_EVENT_KINDS = frozenset({"nothingReceived", "partlyReceived", "received", "receiptReversed"})
 
 
 def build_order_filter(context: MemberContext) -> ColumnElement[bool]:

@@ -1,2 +1,7 @@
-// STUB
-export const customerNumberRoutes = {};
+import { CustomerNumberRequestScreen } from './CustomerNumberRequestScreen';
+import { CustomerNumbersScreen } from './CustomerNumbersScreen';
+
+export const customerNumberRoutes = {
+  CustomerNumbers: CustomerNumbersScreen,
+  CustomerNumberRequest: CustomerNumberRequestScreen,
+};

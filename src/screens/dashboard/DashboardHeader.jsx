@@ -116,25 +116,32 @@ function ApprovalsHeadline() {
   );
 }
 
-export function DashboardHeader() {
+/** The organisation's name, which opens the picker, and the bell. For a `BrandPanel`. */
+export function OrganisationBar() {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
+  const unreadCount = useSelector(selectUnreadNotifications).length;
+  return (
+    <Row>
+      <OrganisationTitle />
+      <IconButton
+        icon="bell-outline"
+        variant="brand"
+        label={t('notifications.title')}
+        badgeCount={unreadCount}
+        onPress={() => openScreen('Notifications')}
+      />
+    </Row>
+  );
+}
+
+export function DashboardHeader() {
   const isRequester = useHasRole('requester');
   const isApprover = useHasRole('approver');
-  const unreadCount = useSelector(selectUnreadNotifications).length;
 
   return (
     <BrandPanel style={styles.panel}>
-      <Row>
-        <OrganisationTitle />
-        <IconButton
-          icon="bell-outline"
-          variant="brand"
-          label={t('notifications.title')}
-          badgeCount={unreadCount}
-          onPress={() => openScreen('Notifications')}
-        />
-      </Row>
+      <OrganisationBar />
       {isRequester ? <CartHeadline /> : null}
       {isApprover && !isRequester ? <ApprovalsHeadline /> : null}
     </BrandPanel>

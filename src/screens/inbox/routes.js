@@ -1,2 +1,3 @@
-// STUB
-export const inboxRoutes = { Inbox: () => null };
+import { InboxScreen } from './InboxScreen';
+
+export const inboxRoutes = { Inbox: InboxScreen };

@@ -1,2 +1,7 @@
-// STUB
-export const invoiceReopenActions = {};
+export const invoiceReopenActions = {
+  invoice: {
+    // The refused change stays queued until the form replaces it, so leaving the form loses nothing.
+    thunk: () => () => undefined,
+    route: (change) => ['InvoiceForm', { payload: change.payload, replacedChangeId: change.id }],
+  },
+};

@@ -1,2 +1,11 @@
-// STUB
-export const invoiceRoutes = { Invoices: () => null };
+import { InvoiceFormScreen } from './InvoiceFormScreen';
+import { InvoiceOrdersScreen } from './InvoiceOrdersScreen';
+import { InvoiceScreen } from './InvoiceScreen';
+import { InvoicesScreen } from './InvoicesScreen';
+
+export const invoiceRoutes = {
+  Invoices: InvoicesScreen,
+  Invoice: InvoiceScreen,
+  InvoiceOrders: InvoiceOrdersScreen,
+  InvoiceForm: InvoiceFormScreen,
+};

@@ -13,6 +13,19 @@ import { closeOrder, resendOrder } from '../../store/orders';
 import { selectMembership } from '../../store/selectors';
 import { shareServerPdf } from '../../store/sharing';
 
+export function ShareOrderButton({ order }) {
+  const { t } = useTranslation();
+  const runAction = useAction();
+  const title = t('orders.title', { number: order.number });
+  return (
+    <IconButton
+      icon="export-variant"
+      label={t('orders.sharePdf')}
+      onPress={() => runAction(shareServerPdf(`/orders/${order.id}/pdf`, title))}
+    />
+  );
+}
+
 export function OrderHeaderActions({ order }) {
   const { t } = useTranslation();
   const runAction = useAction();
@@ -22,11 +35,12 @@ export function OrderHeaderActions({ order }) {
   const title = t('orders.title', { number: order.number });
 
   const actions = [
-    canReorder && {
-      icon: 'playlist-plus',
-      label: t('cart.saveAsList'),
-      onPress: () => setOpenSheet('newList'),
-    },
+    canReorder &&
+      order.lines.some((line) => line.articleId) && {
+        icon: 'playlist-plus',
+        label: t('cart.saveAsList'),
+        onPress: () => setOpenSheet('newList'),
+      },
     canResend && {
       icon: 'email-sync-outline',
       label: t('orders.resendEmail'),
@@ -42,20 +56,12 @@ export function OrderHeaderActions({ order }) {
 
   return (
     <>
-      {order.sentAt ? (
-        <IconButton
-          icon="export-variant"
-          label={t('orders.sharePdf')}
-          onPress={() => runAction(shareServerPdf(`/orders/${order.id}/pdf`, title))}
-        />
-      ) : null}
+      {order.sentAt ? <ShareOrderButton order={order} /> : null}
       {actions.some(Boolean) ? (
         <IconButton icon="dots-horizontal" label={t('actions.more')} onPress={() => setOpenSheet('menu')} />
       ) : null}
       {openSheet === 'menu' ? <ActionSheet title={title} actions={actions} onClose={closeSheet} /> : null}
-      {openSheet === 'newList' ? (
-        <NewListSheet lines={order.lines.filter((line) => line.articleId)} onClose={closeSheet} />
-      ) : null}
+      {openSheet === 'newList' ? <NewListSheet lines={order.lines} onClose={closeSheet} /> : null}
       {openSheet === 'close' ? (
         <InputSheet
           title={t('orders.close')}

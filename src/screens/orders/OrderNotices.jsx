@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { canDecide } from '../../domain/approval';
+import { findLastEvent } from '../../domain/inbox';
 import { findDecision, getOrderPermissions, isAwaitingDelivery } from '../../domain/orders';
 import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
@@ -61,26 +62,61 @@ function EmailNotice({ order }) {
   ) : null;
 }
 
-/** What needs attention about an order in its current state. */
-export function OrderNotices({ order }) {
+function ConfirmationNotice({ order, event: { details, comment } }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const params = { name: order.supplierName, date: formatDate(details.date) };
+  const summary = details.previousDate
+    ? t('inbox.movedNotice', { ...params, previousDate: formatDate(details.previousDate) })
+    : t('inbox.confirmedNotice', params);
+  return (
+    <Notice
+      tone={details.previousDate ? 'warning' : 'success'}
+      icon={details.previousDate ? 'calendar-arrow-right' : 'calendar-check-outline'}
+      message={comment ? `${summary} ${t('text.quoted', { text: comment })}` : summary}
+    />
+  );
+}
+
+/** Why nothing more is delivered, if either side closed the order. */
+export function ClosureNotice({ order }) {
+  const { t } = useTranslation();
+  const closure = findLastEvent(order, 'closed');
+  if (!closure) return null;
+  const params = { name: closure.byName, text: closure.comment };
+  return closure.details.isDeclined ? (
+    <Notice tone="danger" icon="truck-remove-outline" message={t('inbox.declinedNotice', params)} />
+  ) : (
+    <Notice tone="secondary" icon="archive-outline" message={t('inbox.closedNotice', params)} />
+  );
+}
+
+export function RefusalNotices({ order }) {
   const { t } = useTranslation();
   const { formatError } = useFormat();
   const openScreen = useOpenScreen();
   const refusals = useSelector(selectRefusedChanges).filter((change) => change.payload?.orderId === order.id);
+  return refusals.map((change) => (
+    <Notice
+      key={change.id}
+      tone="danger"
+      icon="alert-circle-outline"
+      message={formatError(change.error)}
+      actionLabel={t('actions.review')}
+      onPress={() => openScreen('PendingChanges')}
+    />
+  ));
+}
+
+/** What needs attention about an order in its current state. */
+export function OrderNotices({ order }) {
+  const { t } = useTranslation();
   const rejection = order.status === 'rejected' && findDecision(order);
+  const confirmation = isAwaitingDelivery(order) && findLastEvent(order, 'confirmed');
 
   return (
     <>
-      {refusals.map((change) => (
-        <Notice
-          key={change.id}
-          tone="danger"
-          icon="alert-circle-outline"
-          message={formatError(change.error)}
-          actionLabel={t('actions.review')}
-          onPress={() => openScreen('PendingChanges')}
-        />
-      ))}
+      <RefusalNotices order={order} />
       {order.status === 'draft' ? (
         <Notice
           tone="warning"
@@ -96,7 +132,9 @@ export function OrderNotices({ order }) {
           message={`${rejection.byName}: ${t('text.quoted', { text: rejection.comment })}`}
         />
       ) : null}
-      {isAwaitingDelivery(order) ? <EmailNotice order={order} /> : null}
+      {confirmation ? <ConfirmationNotice order={order} event={confirmation} /> : null}
+      {isAwaitingDelivery(order) && !confirmation ? <EmailNotice order={order} /> : null}
+      <ClosureNotice order={order} />
     </>
   );
 }

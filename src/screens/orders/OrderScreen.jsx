@@ -16,13 +16,15 @@ import { OrderTotals } from '../../components/orders/OrderTotals';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { PendingResult } from '../../components/States';
 import { calculateOrderTotals } from '../../domain/money';
-import { useDocument } from '../../hooks/useDocuments';
+import { useDocument, useHasRole } from '../../hooks/useDocuments';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServerData } from '../../hooks/useServerData';
 import { useFormat } from '../../i18n/format';
 import { selectCurrency } from '../../store/selectors';
 import { joinDetails } from '../../utils/text';
+import { OrderDocumentsCard } from '../inbox/OrderDocumentsCard';
+import { SupplierOrderDetails } from '../inbox/SupplierOrderDetails';
 import { OrderReceiptsCard } from '../receipts/OrderReceiptsCard';
 
 function OrderFacts({ order }) {
@@ -47,7 +49,7 @@ function OrderFacts({ order }) {
   );
 }
 
-function OrderDetails({ order }) {
+function HotelOrderDetails({ order }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const refresh = usePullToRefresh();
@@ -87,6 +89,7 @@ function OrderDetails({ order }) {
               <OrderTotals totals={calculateOrderTotals({ currency, lines: order.lines })} />
             </Card>
             <OrderReceiptsCard order={order} />
+            <OrderDocumentsCard order={order} />
             <OrderFacts order={order} />
             <OrderHistory events={order.history} />
           </>
@@ -104,6 +107,8 @@ export function OrderScreen({ route }) {
   const replicatedOrder = useDocument('orders', orderId);
   const fetched = useServerData(replicatedOrder ? null : `/orders/${orderId}`);
   const order = replicatedOrder ?? fetched.data;
+
+  const OrderDetails = useHasRole('supplier') ? SupplierOrderDetails : HotelOrderDetails;
 
   if (order) return <OrderDetails order={order} />;
   return (

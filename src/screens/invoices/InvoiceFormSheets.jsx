@@ -1,0 +1,123 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Big from 'big.js';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Button } from '../../components/Button';
+import { FormSheet, InputSheet } from '../../components/forms/FormSheet';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { TextField } from '../../components/forms/TextField';
+import { Column, Row } from '../../components/Layout';
+import { allowEmpty } from '../../domain/inputs';
+import { createAmountSchema, createChargeSchema, invoiceLineSchema } from '../../domain/invoiceInputs';
+import { useFormat } from '../../i18n/format';
+import { selectCurrency, selectOrganisation } from '../../store/selectors';
+
+function DecimalField(props) {
+  return (
+    <Column grow>
+      <TextField inputMode="decimal" selectTextOnFocus {...props} />
+    </Column>
+  );
+}
+
+export function LineSheet({ line, onSubmit, onClose }) {
+  const { t } = useTranslation();
+  const { formatInput, formatNumber, formatUnitPrice } = useFormat();
+  const form = useForm({
+    defaultValues: { quantity: formatInput(line.quantity), unitPrice: formatInput(line.unitPrice) },
+    resolver: zodResolver(invoiceLineSchema),
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={line.name}
+      submitLabel={t('actions.done')}
+      onSubmit={onSubmit}
+      onClose={onClose}
+    >
+      <Row align="flex-start">
+        <DecimalField
+          control={form.control}
+          name="quantity"
+          label={t('quantity.label')}
+          hint={`${t('invoices.received')}: ${formatNumber(line.receivedQty)}`}
+        />
+        <DecimalField
+          control={form.control}
+          name="unitPrice"
+          label={t('nouns.price')}
+          hint={`${t('invoices.ordered')}: ${formatUnitPrice(line.orderedUnitPrice)}`}
+        />
+      </Row>
+    </FormSheet>
+  );
+}
+
+/** Edits `charge`, or adds one if it is undefined. A switch gives the sign, as decimal keypads lack a minus. */
+export function ChargeSheet({ charge, onSubmit, onRemove, onClose }) {
+  const { t } = useTranslation();
+  const { formatInput } = useFormat();
+  const { currency, defaultTaxRate } = useSelector(selectOrganisation);
+  const form = useForm({
+    defaultValues: {
+      name: charge?.name ?? '',
+      isCredit: Big(charge?.amount ?? 0).lt(0),
+      amount: formatInput(charge?.amount.replace('-', '')),
+      taxRate: formatInput(charge?.taxRate ?? defaultTaxRate),
+    },
+    resolver: zodResolver(createChargeSchema(currency)),
+  });
+  const { field: creditField } = useController({ control: form.control, name: 'isCredit' });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('invoices.charge.title')}
+      submitLabel={t('actions.done')}
+      onSubmit={onSubmit}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('invoices.charge.name')}
+        placeholder={t('invoices.charge.example')}
+      />
+      <Row align="flex-start">
+        <DecimalField control={form.control} name="amount" label={t('totals.net')} suffix={currency} />
+        <DecimalField control={form.control} name="taxRate" label={t('nouns.taxRate')} suffix="%" />
+      </Row>
+      <SwitchRow
+        label={t('invoices.charge.isCredit')}
+        detail={t('invoices.charge.isCreditDetail')}
+        value={creditField.value}
+        onChange={creditField.onChange}
+      />
+      {charge ? (
+        <Button compact variant="danger" label={t('invoices.charge.remove')} onPress={onRemove} />
+      ) : null}
+    </FormSheet>
+  );
+}
+
+/** An empty field gives null, which means the calculated tax. */
+export function TaxSheet({ tax, calculatedTax, onSubmit, onClose }) {
+  const { t } = useTranslation();
+  const { formatInput, formatMoney } = useFormat();
+  const currency = useSelector(selectCurrency);
+  return (
+    <InputSheet
+      title={t('invoices.statedTax')}
+      subtitle={t('invoices.calculatedTax', { amount: formatMoney(calculatedTax) })}
+      label={t('invoices.taxOnInvoice')}
+      schema={allowEmpty(createAmountSchema(currency))}
+      initialValue={formatInput(tax)}
+      inputProps={{ inputMode: 'decimal', selectTextOnFocus: true, suffix: currency }}
+      submitLabel={t('actions.done')}
+      onSubmit={onSubmit}
+      onClose={onClose}
+    />
+  );
+}
