@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, select, true
+from sqlalchemy import ColumnElement, bindparam, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -13,7 +13,7 @@ from purser.organisations.context import MemberContext, TenantContext, WriteCont
 from purser.organisations.errors import DuplicateValueError, LastAdminError
 from purser.organisations.master_data import create_master_record, update_master_record
 from purser.organisations.models import Location, Membership, Organisation, Role, User
-from purser.organisations.records import get_record, has_record, list_records, require_records
+from purser.organisations.records import get_record, has_record, require_records
 from purser.organisations.schemas import (
     MembershipCreate,
     MembershipDocument,
@@ -22,6 +22,11 @@ from purser.organisations.schemas import (
     OwnMembership,
     UserEdit,
 )
+
+# Built once: these run under the sync lock for every order.
+SELECT_ACTIVE_MEMBERS = select(Membership).where(Membership.org_id == bindparam("org_id"), Membership.active)
+SELECT_MEMBERS_WITH_ROLE = SELECT_ACTIVE_MEMBERS.where(Membership.roles.contains(bindparam("roles")))
+SELECT_MEMBER_OF_USER = SELECT_ACTIVE_MEMBERS.where(Membership.user_id == bindparam("user_id"))
 
 
 def get_or_create_user(context: TenantContext, email: str, display_name: str) -> User:
@@ -41,12 +46,13 @@ def update_user(context: WriteContext, user_id: UUID, edit: UserEdit) -> None:
 
 
 def list_members_with_role(context: TenantContext, role: Role) -> Sequence[Membership]:
-    return list_records(context, Membership, Membership.active.is_(True), Membership.roles.contains([role]))
+    return context.session.scalars(
+        SELECT_MEMBERS_WITH_ROLE, {"org_id": context.org_id, "roles": [role]}
+    ).all()
 
 
 def find_active_member(context: TenantContext, user_id: UUID) -> Membership | None:
-    members = list_records(context, Membership, Membership.active.is_(True), Membership.user_id == user_id)
-    return members[0] if members else None
+    return context.session.scalar(SELECT_MEMBER_OF_USER, {"org_id": context.org_id, "user_id": user_id})
 
 
 def validate_references(context: WriteContext, edit: MembershipEdit) -> None:

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -58,7 +58,7 @@ function RecordEditor({
     ),
     resolver: zodResolver(schema),
   });
-  const { allowLeaving, discardSheet } = useDiscardGuard(form.formState.isDirty);
+  const { allowLeaving, discardSheet } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
   // The field with the error may be out of view.
   const reportErrors = () => showMessage({ text: t('masterData.checkFields'), isError: true });
 
