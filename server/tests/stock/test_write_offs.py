@@ -109,3 +109,9 @@ def test_piece_in_stock_cannot_be_split(hotel):
 
 def test_piece_without_stock_can_be_split(hotel):
     assert update_pack(hotel, hotel.create_article(packSize="12"), "12", 12).status_code == 200
+
+
+def test_piece_on_order_cannot_be_split(hotel, requester):
+    article = hotel.create_article(packSize="12")
+    requester.post("/orders", hotel.build_order((article, "2")))
+    assert get_error_code(update_pack(hotel, article, "12", 12)) == "piece_size_in_use"
