@@ -8,6 +8,20 @@ import { createStore } from '../src/store/createStore';
 import { requestSignInCode, restoreSession, signIn } from '../src/store/session/sessionThunks';
 import { syncNow } from '../src/store/sync/queueThunks';
 
+/** A file's path is also its URI. */
+function createMemoryFiles() {
+  const contents = new Map();
+  return {
+    findFile: async (path) => (contents.has(path) ? path : null),
+    writeFile: async (path, content) => contents.set(path, content) && path,
+    async createUploadForm(uri) {
+      const form = new FormData();
+      form.append('file', new Blob([contents.get(uri)]), 'upload');
+      return form;
+    },
+  };
+}
+
 function createServices(server, phone) {
   const subscription = { remove() {} };
   return {
@@ -17,6 +31,7 @@ function createServices(server, phone) {
     getTime: Date.now,
     storage: phone.storage,
     secureStorage: phone.secureStorage,
+    files: phone.files,
     lifecycle: { addForegroundListener: () => subscription, addConnectionListener: () => subscription },
   };
 }
@@ -30,6 +45,7 @@ export function createHeadlessPhone(server, wrapServices = (services) => service
   const phone = {
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    files: createMemoryFiles(),
 
     dispatch: (action) => run.store.dispatch(action),
     select: (selector, ...args) => selector(run.store.getState(), ...args),
