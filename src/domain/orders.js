@@ -2,6 +2,7 @@ import Big from 'big.js';
 
 import { priceLine } from './cart';
 import { isSameAmount } from './money';
+import { isPositive } from './quantity';
 import { hasRole } from './roles';
 import { sortBy } from '../utils/collections';
 import { filterBySearch } from '../utils/text';
@@ -52,12 +53,17 @@ export function getOrderPermissions(order, membership) {
   };
 }
 
+/** False for a shop's line, and for a substitute that came with a delivery, which has quantity 0. */
+export function isOrderedArticle(line) {
+  return Boolean(line.articleId) && isPositive(line.quantity);
+}
+
 /** Maps each article of the sent `orders` to how often it was ordered, and to its last order. */
 export function buildPurchaseHistory(orders) {
   const history = new Map();
   const sentOrders = orders.filter((order) => order.sentAt);
   for (const order of sortBy(sentOrders, (entry) => entry.sentAt)) {
-    for (const { articleId, quantity, unitPrice } of order.lines.filter((line) => line.articleId)) {
+    for (const { articleId, quantity, unitPrice } of order.lines.filter(isOrderedArticle)) {
       const orderCount = (history.get(articleId)?.orderCount ?? 0) + 1;
       history.set(articleId, { orderCount, orderId: order.id, orderedAt: order.sentAt, quantity, unitPrice });
     }
@@ -72,7 +78,7 @@ export function buildPurchaseHistory(orders) {
  */
 export function planReorder(sourceLines, pricingContext) {
   const plan = { lines: [], skippedNames: [], skippedShopNames: [], priceChanges: [] };
-  for (const line of sourceLines) {
+  for (const line of sourceLines.filter(({ quantity }) => isPositive(quantity))) {
     const { article, shopItem, unitPrice } = priceLine(line, pricingContext);
     if (unitPrice === null) {
       (line.shopItemId ? plan.skippedShopNames : plan.skippedNames).push(line.name ?? article?.name ?? '');

@@ -4,13 +4,16 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload, lazyload
+
 from purser.catalogue.models import Supplier
-from purser.core.errors import AlreadyExistsError
+from purser.core.errors import AlreadyExistsError, NotFoundError
 from purser.core.schemas import MIN_REASON_LENGTH
 from purser.notifications.outbox import queue_member_emails
 from purser.orders import errors
 from purser.orders.dispatch import reschedule_delivery, send_order
-from purser.orders.documents import get_visible_order
+from purser.orders.documents import build_order_filter, get_visible_order
 from purser.orders.emails import APPROVAL_EMAIL, REMINDER_EMAIL
 from purser.orders.history import add_event
 from purser.orders.models import Order, OrderComment
@@ -23,6 +26,12 @@ from purser.organisations.models import Location
 from purser.organisations.records import get_active_record, get_record
 
 REMINDER_LEAD_TIME = timedelta(hours=1)
+
+SELECT_ORDER_WITH_HISTORY = (
+    select(Order)
+    .where(Order.id == bindparam("order_id"), Order.org_id == bindparam("org_id"))
+    .options(joinedload(Order.history), lazyload(Order.lines), lazyload(Order.comments))
+)
 
 
 def request_approval(context: WriteContext, order: Order, supplier: Supplier) -> None:
@@ -76,19 +85,19 @@ def require_rejection_reason(decision: Decision, reason: str) -> None:
         raise errors.ReasonRequiredError(minLength=MIN_REASON_LENGTH)
 
 
-def decide_order(context: WriteContext, decision_id: UUID, payload: OrderDecisionCreate) -> Order:
-    context.require_role("approver")
-    order = get_visible_order(context, payload.order_id)
-    require_decider(
-        context,
-        number=order.number,
-        requester_id=order.requester_id,
-        location_id=order.location_id,
-        total=order.total,
-    )
-    require_pending(order)
-    require_rejection_reason(payload.decision, payload.reason)
+def get_order_to_decide(context: WriteContext, order_id: UUID) -> Order:
+    """`get_visible_order` that loads only the history. A decision reads neither lines nor comments."""
+    statement = SELECT_ORDER_WITH_HISTORY.where(build_order_filter(context))
+    rows = context.session.scalars(statement, {"order_id": order_id, "org_id": context.org_id})
+    order = rows.unique().one_or_none()
+    if order is None:
+        raise NotFoundError(entity="order", id=str(order_id))
+    return order
 
+
+def record_decision(
+    context: WriteContext, order: Order, decision_id: UUID, payload: OrderDecisionCreate
+) -> None:
     order.status = "approved" if payload.decision == "approve" else "rejected"
     order.remind_at = None
     add_event(context, order, order.status, event_id=decision_id, comment=payload.reason)
@@ -100,6 +109,23 @@ def decide_order(context: WriteContext, decision_id: UUID, payload: OrderDecisio
         notify_requester(
             context, "orderRejected", order, name=context.member.display_name, text=payload.reason
         )
+
+
+def decide_order(context: WriteContext, decision_id: UUID, payload: OrderDecisionCreate) -> Order:
+    context.require_role("approver")
+    order = get_order_to_decide(context, payload.order_id)
+    require_decider(
+        context,
+        number=order.number,
+        requester_id=order.requester_id,
+        location_id=order.location_id,
+        total=order.total,
+    )
+    require_pending(order)
+    require_rejection_reason(payload.decision, payload.reason)
+    # Without autoflush the order is updated once, in its final state.
+    with context.session.no_autoflush:
+        record_decision(context, order, decision_id, payload)
     return order
 
 

@@ -16,12 +16,12 @@ from purser.organisations.records import find_record, get_record, require_record
 from purser.punch_out.items import get_shop_items_by_id
 
 SELECT_ORDERED_LINE_IDS = select(OrderLine.id).where(
-    OrderLine.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
+    OrderLine.id == any_(bindparam("line_ids", type_=ARRAY(Uuid)))
 )
 
 
 def find_ordered_line_ids(context: WriteContext, line_ids: Iterable[UUID]) -> set[UUID]:
-    return set(context.session.connection().scalars(SELECT_ORDERED_LINE_IDS, {"ids": list(line_ids)}))
+    return set(context.session.connection().scalars(SELECT_ORDERED_LINE_IDS, {"line_ids": list(line_ids)}))
 
 
 def update_cart(context: WriteContext, cart_id: UUID, payload: CartUpdate) -> Cart:
@@ -47,10 +47,7 @@ def update_cart(context: WriteContext, cart_id: UUID, payload: CartUpdate) -> Ca
     return cart
 
 
-def consume_cart_lines(context: WriteContext, line_ids: Iterable[UUID]) -> None:
-    cart = find_record(context, Cart, context.member.id)
-    if cart is None:
-        return
+def consume_cart_lines(context: WriteContext, cart: Cart, line_ids: Iterable[UUID]) -> None:
     consumed_ids = set(map(str, line_ids))
     remaining_lines = [line for line in cart.lines if line["id"] not in consumed_ids]
     if len(remaining_lines) < len(cart.lines):

@@ -1,5 +1,7 @@
 """The e-mails about an order, to its supplier and to its approvers."""
 
+from sqlalchemy.orm import lazyload
+
 from purser.core.mail import Attachment, Email
 from purser.core.translation import Translator
 from purser.notifications.models import OutboxEmail
@@ -47,7 +49,8 @@ def compose_order_email(context: TenantContext, outbox_email: OutboxEmail) -> Em
 
 
 def record_order_email_outcome(context: TenantContext, outbox_email: OutboxEmail) -> None:
-    order = get_record(context, Order, outbox_email.doc_id)
+    # This runs under the sync lock after every order, so it does not load the order's children.
+    order = context.session.get_one(Order, outbox_email.doc_id, options=[lazyload("*")])
     status = "sent" if outbox_email.sent_at else "failed"
     if status == "failed" and order.email_status == "queued":
         notify_requester(context, "orderEmailFailed", order)

@@ -44,7 +44,10 @@ class OrderLine(Base):
 
     # The id of the cart line that it consumed, so a cart line can be ordered only once.
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
+    # Deferred, so that the lines can be inserted before the order has its final state.
+    order_id: Mapped[UUID] = mapped_column(
+        ForeignKey("orders.id", deferrable=True, initially="DEFERRED"), index=True
+    )
     position: Mapped[int]
     article_id: Mapped[UUID | None] = mapped_column(ForeignKey("articles.id"))
     # Set instead of `article_id` for a punch-out line.
@@ -65,12 +68,12 @@ class OrderLine(Base):
     # The price that the requester saw.
     expected_unit_price: Mapped[Decimal | None]
     note: Mapped[str]
-    received_qty: Mapped[Decimal]
-    received_net: Mapped[Decimal]
+    received_qty: Mapped[Decimal] = mapped_column(default=Decimal(0))
+    received_net: Mapped[Decimal] = mapped_column(default=Decimal(0))
     # The quantity on invoices that are not rejected.
     invoiced_qty: Mapped[Decimal] = mapped_column(default=Decimal(0), server_default="0")
     # This line's share of `MonthlySpend`; see `spend.py`.
-    spend: Mapped[Decimal]
+    spend: Mapped[Decimal] = mapped_column(default=Decimal(0))
 
 
 class OrderEvent(Base):

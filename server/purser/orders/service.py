@@ -10,25 +10,22 @@ from purser.core.money import calculate_order_totals
 from purser.core.search import normalise_search_text
 from purser.notifications.outbox import queue_email
 from purser.orders import approvals, errors
-from purser.orders.carts import consume_cart_lines, find_ordered_line_ids
+from purser.orders.carts import consume_cart_lines
 from purser.orders.dispatch import queue_order_email, send_order
 from purser.orders.documents import get_visible_order
 from purser.orders.emails import ORDER_CLOSED_EMAIL
 from purser.orders.history import add_event
-from purser.orders.models import Order, OrderLine
+from purser.orders.lines import NewLine, insert_lines
+from purser.orders.models import Order
 from purser.orders.notices import list_supplier_users, notify_about_order, notify_requester
 from purser.orders.pricing import price_lines
+from purser.orders.references import load_references
 from purser.orders.rules import is_within_limit
 from purser.orders.schemas import OrderAction, OrderClosureCreate, OrderCreate
 from purser.orders.spend import update_spend
 from purser.organisations.context import WriteContext
-from purser.organisations.models import CostCentre, Location
-from purser.organisations.records import (
-    allocate_document_number,
-    get_active_record,
-    get_record,
-    require_unused_id,
-)
+from purser.organisations.models import Location
+from purser.organisations.records import allocate_document_number, get_record
 
 
 def build_order(
@@ -36,7 +33,7 @@ def build_order(
     payload: OrderCreate,
     supplier: Supplier,
     location: Location,
-    lines: list[OrderLine],
+    lines: list[NewLine],
 ) -> Order:
     totals = calculate_order_totals(lines, context.organisation.currency)
     number = allocate_document_number(context)
@@ -62,7 +59,6 @@ def build_order(
         search_text=normalise_search_text(" ".join(searchable_texts)),
         created_at=context.occurred_at,
         recorded_at=context.now,
-        lines=lines,
         history=[],
         comments=[],
     )
@@ -77,22 +73,16 @@ def get_requested_date(context: WriteContext, payload: OrderCreate, supplier: Su
 def submit_order(context: WriteContext, order_id: UUID, payload: OrderCreate) -> Order:
     """Price the order. Send it if its total is within the requester's limit, or else request approval."""
     context.require_role("requester")
-    require_unused_id(context, Order, order_id)
-    supplier = get_active_record(context, Supplier, payload.supplier_id)
-    location = get_active_record(context, Location, payload.location_id)
-    context.require_location(location)
-    get_active_record(context, CostCentre, payload.cost_centre_id)
-    line_ids = [line.id for line in payload.lines]
-    for line_id in find_ordered_line_ids(context, line_ids):
-        raise errors.CartLineAlreadyOrderedError(lineId=str(line_id))
-
-    order = build_order(
-        context, payload, supplier, location, price_lines(context, supplier.id, payload.lines)
-    )
+    references = load_references(context, order_id, payload)
+    supplier = references.supplier
+    lines = price_lines(context, supplier.id, payload.lines)
+    order = build_order(context, payload, supplier, references.location, lines)
     order.id = order_id
+    insert_lines(context, order_id, lines)
     # Without autoflush the order is inserted once, in its final state.
     with context.session.no_autoflush:
-        consume_cart_lines(context, line_ids)
+        if references.cart:
+            consume_cart_lines(context, references.cart, (line.id for line in lines))
         add_event(context, order, "submitted")
         if is_within_limit(order.total, context.member.approval_limit):
             send_order(context, order, supplier)

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { InputSheet } from '../../components/forms/FormSheet';
 import { Notice } from '../../components/Notice';
 import { nameSchema } from '../../domain/inputs';
+import { isOrderedArticle } from '../../domain/orders';
 import { useAction } from '../../hooks/useAction';
 import { createOrderList } from '../../store/orderLists';
 
@@ -11,7 +12,7 @@ export function NewListSheet({ lines, onCreated, onClose }) {
   const { t } = useTranslation();
   const runAction = useAction();
   // A list is ordered at today's prices, which only catalogue articles have.
-  const articleLines = lines.filter((line) => line.articleId);
+  const articleLines = lines.filter(isOrderedArticle);
 
   async function create(name) {
     const result = await runAction(createOrderList(name, articleLines), {
@@ -29,7 +30,7 @@ export function NewListSheet({ lines, onCreated, onClose }) {
       onSubmit={create}
       onClose={onClose}
     >
-      {articleLines.length < lines.length ? <Notice message={t('punchOut.omittedFromList')} /> : null}
+      {lines.some((line) => line.shopItemId) ? <Notice message={t('punchOut.omittedFromList')} /> : null}
     </InputSheet>
   );
 }

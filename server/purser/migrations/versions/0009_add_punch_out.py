@@ -80,6 +80,16 @@ def upgrade() -> None:
     op.add_column("order_lines", sa.Column("shop_item_id", sa.Uuid(), nullable=True))
     op.add_column("order_lines", sa.Column("description", sa.Text(), server_default="", nullable=False))
     op.add_column("order_lines", sa.Column("invoiced_qty", sa.Numeric(), server_default="0", nullable=False))
+    op.drop_constraint("fk_order_lines_order_id", "order_lines", type_="foreignkey")
+    op.create_foreign_key(
+        "fk_order_lines_order_id",
+        "order_lines",
+        "orders",
+        ["order_id"],
+        ["id"],
+        initially="DEFERRED",
+        deferrable=True,
+    )
     op.create_foreign_key(
         op.f("fk_order_lines_shop_item_id"), "order_lines", "shop_items", ["shop_item_id"], ["id"]
     )
