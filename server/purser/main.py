@@ -28,7 +28,6 @@ from purser.receipts.router import router as receipts_router
 from purser.reports.router import router as reports_router
 from purser.stock.router import router as stock_router
 from purser.stock_reports.router import router as stock_reports_router
-from purser.suppliers.router import router as suppliers_router
 from purser.sync.files import router as files_router
 from purser.sync.live import VersionHub
 from purser.sync.rest import router as rest_router
@@ -47,7 +46,6 @@ ROUTERS = [
     price_lists_router,
     punch_out_router,
     stock_router,
-    suppliers_router,
     receipts_router,
     counts_router,
     invoices_router,
