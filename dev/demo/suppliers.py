@@ -111,9 +111,10 @@ def create_invoices(hotel: Hotel, orders: list[Order], now: datetime) -> None:
         for group in groups:
             is_latest = group is groups[-1]
             moment = datetime.combine(group[-1].delivery_date + timedelta(days=1), time(9, 20), now.tzinfo)
-            invoice = record_invoice(hotel, group, moment, is_latest=is_latest)
             if is_latest and name in WAITING_SUPPLIERS:
+                record_invoice(hotel, group, now - timedelta(minutes=3), is_latest=True)
                 continue
+            invoice = record_invoice(hotel, group, moment, is_latest=is_latest)
             decision: dict[str, Any] = {"decision": "approve"}
             if is_latest and name == REJECTED_SUPPLIER:
                 decision = {"decision": "reject", "reason": "Our price list includes delivery."}

@@ -14,6 +14,11 @@ import { memoizeByObject } from '../utils/memoize';
 const DEFAULT_PAYMENT_TERM_DAYS = 14;
 const UNIT_PRICE_DECIMALS = 4;
 
+/** Only the projection of a queued invoice has `expectedStatus`. */
+export function isInvoiceUnsent(invoice) {
+  return invoice.status === 'pending' && invoice.expectedStatus !== undefined;
+}
+
 /** The claim is the supplier's, so the approver who recorded an invoice may also decide it. */
 export function canDecideInvoice(membership, invoice) {
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { INVOICE_STATUS_TONES } from '../../config/documentStatuses';
+import { isInvoiceUnsent } from '../../domain/invoices';
 import { Row } from '../Layout';
 import { Tag } from '../Tag';
 
@@ -16,7 +17,7 @@ export const DIFFERENCE_LOOKS = {
 
 export function InvoiceStatusTag({ invoice }) {
   const { t } = useTranslation();
-  if (invoice.isUnsent)
+  if (isInvoiceUnsent(invoice))
     return <Tag tone="warning" icon="cloud-upload-outline" label={t('orders.status.draft')} />;
   return (
     <Tag

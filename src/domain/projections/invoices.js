@@ -24,7 +24,7 @@ export const invoiceProjections = {
       ...buildInvoiceDraft(payload, view.getDocument, view.organisation.currency),
       id: docId,
       status: 'pending',
-      isUnsent: true,
+      expectedStatus: 'pending',
       coveringNumbers: [],
       contentType: null,
       recorderId: view.membership.userId,

@@ -130,6 +130,7 @@ export function InvoiceFormScreen({ navigation, route }) {
     >
       <CardList
         ref={listRef}
+        hasInputs
         sections={sections}
         getKey={(line) => line.orderLineId}
         header={

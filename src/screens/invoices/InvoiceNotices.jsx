@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
+import { isInvoiceUnsent } from '../../domain/invoices';
 import { useFormat } from '../../i18n/format';
 
 /** Says what the differences of `invoice` amount to. `match` is the result of `matchInvoice`. */
@@ -32,7 +33,7 @@ export function DecisionNotice({ invoice }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   if (invoice.status === 'pending') {
-    return invoice.isUnsent ? (
+    return isInvoiceUnsent(invoice) ? (
       <Notice tone="warning" icon="cloud-upload-outline" message={t('invoices.unsent')} />
     ) : null;
   }
