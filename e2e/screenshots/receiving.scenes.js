@@ -27,6 +27,7 @@ test('deliveries', async ({ openPhone, capture }) => {
   await phone.tapRow('Fischhaus Nord');
   await capture(phone, 'receipt-of-demo');
   await phone.tap(t('actions.back'));
+  await phone.tap(t('deliveries.tabs.expected'), 'tab');
   await phone.search('zzz');
   await capture(phone, 'deliveries-no-results');
   await phone.tap(t('deliveries.scan'));

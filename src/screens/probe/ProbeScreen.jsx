@@ -106,7 +106,11 @@ function ProbeSearch({ onPair }) {
     { title: t('probe.otherDevices'), items: namedDevices.filter((device) => !device.isProbe) },
   ];
   const noDevices = (
-    <EmptyState icon="thermometer-off" title={t('probe.noneFound')} message={t('probe.typeAlways')} />
+    <EmptyState
+      icon="thermometer-off"
+      title={canRestart ? t('probe.noneFound') : t(`probe.status.${status}`)}
+      message={t('probe.typeAlways')}
+    />
   );
 
   return (

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { DeliveryRow } from './DeliveryRow';
 import { ReceiptRow } from './ReceiptRow';
 import { useOpenDelivery } from './useOpenDelivery';
-import { IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { SearchField } from '../../components/forms/SearchField';
@@ -133,18 +133,7 @@ export function DeliveriesScreen() {
   return (
     <Screen
       header={
-        <Header
-          large
-          title={t('menu.deliveries')}
-          actions={
-            <IconButton
-              icon="barcode-scan"
-              variant="action"
-              label={t('deliveries.scan')}
-              onPress={() => openScreen('DeliveryScan')}
-            />
-          }
-        >
+        <Header title={t('menu.deliveries')}>
           <SegmentedTabs
             options={TABS.map((value) => ({ value, label: t(`deliveries.tabs.${value}`) }))}
             value={tab}
@@ -152,6 +141,15 @@ export function DeliveriesScreen() {
           />
           <SearchField label={t('deliveries.search')} value={search} onChange={setSearch} />
         </Header>
+      }
+      footer={
+        tab === 'expected' ? (
+          <Button
+            icon="barcode-scan"
+            label={t('deliveries.scan')}
+            onPress={() => openScreen('DeliveryScan')}
+          />
+        ) : null
       }
     >
       <List search={search} empty={<EmptyList tab={tab} search={search} onClear={() => setSearch('')} />} />

@@ -64,7 +64,7 @@ function LineHeading({ line, onChange, onClose }) {
 }
 
 function ChipGroup(props) {
-  return <Row wrap style={styles.chips} {...props} />;
+  return <View style={styles.chips} {...props} />;
 }
 
 function ReasonChoice({ line, onChange }) {
@@ -231,7 +231,7 @@ const styles = StyleSheet.create({
   card: { borderWidth: 2, padding: spacing.lg - 1 },
   heading: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   grow: { flex: 1 },
-  chips: { rowGap: 0, columnGap: spacing.sm, marginVertical: -spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
   note: {
     flex: 1,
     minWidth: 0,

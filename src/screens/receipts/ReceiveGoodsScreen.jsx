@@ -57,7 +57,10 @@ function useOpenLine({ navigation, route }, lines) {
   const { params } = route;
   const scrollToLine = useEffectEvent((lineKey) => {
     const index = lines.findIndex((line) => line.key === lineKey);
-    if (index >= 0) listRef.current?.scrollToIndex({ index, animated: true });
+    if (index < 0) return;
+    // These fields end the card, which can be taller than a small screen.
+    const viewPosition = ['note', 'price'].includes(lines[index].problem) ? 1 : 0;
+    listRef.current?.scrollToIndex({ index, viewPosition, animated: true });
   });
 
   useEffect(() => scrollToLine(params.lineKey), [params]);

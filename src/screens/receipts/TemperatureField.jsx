@@ -27,6 +27,7 @@ function ReadButton({ onRead }) {
   if (status !== 'connected') return null;
   return (
     <Button
+      grow
       variant="outline"
       icon="bluetooth"
       label={t('receipts.read')}
@@ -94,6 +95,13 @@ export function TemperatureField({ line, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, minWidth: 170, gap: spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  // Takes nearly all of the free width, unless the button has wrapped onto its own row.
+  field: {
+    flexGrow: 100,
+    flexBasis: 170,
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
   input: { flex: 1, minWidth: 0, minHeight: 50, fontFamily: fonts.bold, fontSize: 18 },
 });
