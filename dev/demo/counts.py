@@ -21,7 +21,7 @@ from purser.stock.ledger import load_levels
 
 MONTH_END_LOCATIONS = ["Main store", "Lobby bar"]
 # The share of lines that differ from the book stock. An outlet consumes between counts.
-VARIANCE_SHARES = {"store": 0.12, "outlet": 0.45}
+VARIANCE_SHARES = {"store": 0.18, "outlet": 0.45}
 
 
 def draw_signature(generator: random.Random) -> bytes:
@@ -56,7 +56,7 @@ def simulate_shelf_quantity(book_quantity: Decimal, location: Any, generator: ra
     if generator.random() >= VARIANCE_SHARES[location.type]:
         return max(book_quantity, Decimal(0))
     shortfall = max(1, round(float(book_quantity) * generator.uniform(0.02, 0.12)))
-    return max(book_quantity + (1 if generator.random() < 0.15 else -shortfall), Decimal(0))
+    return max(book_quantity + (1 if generator.random() < 0.1 else -shortfall), Decimal(0))
 
 
 def count_location(
@@ -89,7 +89,7 @@ def count_stock(hotel: Hotel, moment: datetime, generator: random.Random) -> Non
     if (moment + timedelta(days=1)).day != 1:
         return
     for location_name in MONTH_END_LOCATIONS:
-        with time_machine.travel(moment + timedelta(hours=3)) as clock:
+        with time_machine.travel(moment + timedelta(minutes=generator.randint(130, 180))) as clock:
             count, lines = count_location(hotel, location_name, generator)
             clock.shift(timedelta(minutes=50))
             if submit_count(hotel, count, lines):
@@ -108,6 +108,9 @@ def submit_count(hotel: Hotel, count: Any, lines: list[dict[str, Any]]) -> bool:
 
 def create_open_counts(hotel: Hotel, now: datetime) -> None:
     generator = random.Random(6)
-    with time_machine.travel(now - timedelta(minutes=2)):
-        submit_count(hotel, *count_location(hotel, "Main store", generator, counted_share=0.96))
+    with time_machine.travel(now - timedelta(minutes=85)) as clock:
+        count, lines = count_location(hotel, "Main store", generator, counted_share=0.96)
+        clock.shift(timedelta(minutes=47))
+        submit_count(hotel, count, lines)
+        clock.shift(timedelta(minutes=26))
         count_location(hotel, "Lobby bar", generator, counted_share=0.6)

@@ -8,13 +8,13 @@ import { ChipChoice } from '../../components/Chip';
 import { ListRow, RowAmount } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { isCountedInCases } from '../../domain/countInputs';
 import { listVarianceLines } from '../../domain/counts';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useStockFormat } from '../../hooks/useStockFormat';
 import { useFormat } from '../../i18n/format';
 import { selectCountLines } from '../../store/counts';
-import { joinDetails } from '../../utils/text';
 import { ArticleTile } from '../catalogue/ArticleTile';
 
 function LineResult({ line, showsExpected }) {
@@ -24,12 +24,14 @@ function LineResult({ line, showsExpected }) {
   const { article, counted, variance, varianceValue } = line;
   if (counted === null) return <Tag tone="warning" label={t('inventory.filters.uncounted')} />;
   if (!showsExpected || variance === '0') return <RowAmount amount={formatStock(counted, article)} />;
+  const pieces = Math.abs(variance);
+  // In pieces, because "−1 case + 3" would read as a sum.
+  const difference = isCountedInCases(article)
+    ? t('counts.pieces', { count: pieces })
+    : formatStock(pieces, article);
   return (
     <RowAmount amount={formatSignedMoney(varianceValue)}>
-      <Tag
-        tone={getVarianceTone(variance)}
-        label={addSign(variance, formatStock(variance.replace('-', ''), article))}
-      />
+      <Tag tone={getVarianceTone(variance)} label={addSign(variance, difference)} />
     </RowAmount>
   );
 }
@@ -54,7 +56,7 @@ export function CountLineRow({ line, showsExpected, onPress }) {
     <ListRow
       leading={isNarrow ? null : <ArticleTile article={article} />}
       title={article.name}
-      subtitle={details.length === 2 ? details.join('\n') : joinDetails(formatPack(article), ...details)}
+      subtitle={(details.length === 2 ? details : [formatPack(article), ...details]).join('\n')}
       trailing={<LineResult line={line} showsExpected={showsExpected} />}
       onPress={onPress}
     />

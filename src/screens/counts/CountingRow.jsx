@@ -14,7 +14,6 @@ import { useFormat } from '../../i18n/format';
 import { selectTally } from '../../store/countEntries';
 import { selectDocument } from '../../store/selectors';
 import { radii, spacing, useTheme } from '../../theme';
-import { joinDetails } from '../../utils/text';
 import { ArticleTile } from '../catalogue/ArticleTile';
 
 /** Returns the line's `tally`, and its `counted` and `expected` pieces. `counted` is null if it is uncounted. */
@@ -57,10 +56,11 @@ export const CountingRow = memo(function CountingRow({ count, article, showsExpe
     <ListRow
       leading={isNarrow ? null : <ArticleTile article={article} />}
       title={article.name}
-      subtitle={joinDetails(
-        formatPack(article),
-        showsExpected && t('inventory.expected', { quantity: formatStock(expected, article) }),
-      )}
+      subtitle={
+        showsExpected
+          ? `${formatPack(article)}\n${t('inventory.expected', { quantity: formatStock(expected, article) })}`
+          : formatPack(article)
+      }
       trailing={<QuantityPill {...pill} />}
       onPress={onPress && (() => onPress(article))}
     />
