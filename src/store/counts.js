@@ -3,7 +3,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   selectArticleShards,
   selectCurrency,
-  selectDocumentGetter,
   selectDocuments,
   selectMembership,
   selectToday,
@@ -25,6 +24,14 @@ import { sortBy } from '../utils/collections';
 const passCount = (_state, count) => count;
 const selectStockLevels = (state) => selectDocuments(state, 'stockLevels');
 const selectTallies = (state) => selectDocuments(state, 'countTallies');
+
+const selectArticleGetter = createSelector(
+  [selectArticleShards],
+  (articles) => (collection, id) => getDocument({ articles }, collection, id),
+);
+
+/** A submitted count has its own lines, which must not be valued again for each scan elsewhere. */
+const ignoreOnceSubmitted = (selector) => (state, count) => (count.lines ? null : selector(state));
 
 function haveSameItems(first, second) {
   return first.length === second.length && first.every((item, index) => item === second[index]);
@@ -49,7 +56,14 @@ export const selectCountsToSign = createSelector([selectCounts, selectMembership
 
 /** `(state, count)`. Values every line, so a screen that is open during scanning must not subscribe to it. */
 export const selectCountLines = createSelector(
-  [passCount, selectDocumentGetter, selectStockLevels, selectTallies, selectCurrency, selectToday],
+  [
+    passCount,
+    selectArticleGetter,
+    ignoreOnceSubmitted(selectStockLevels),
+    ignoreOnceSubmitted(selectTallies),
+    selectCurrency,
+    selectToday,
+  ],
   (count, getDocument, stockLevels, tallies, currency, today) =>
     buildCountLines(count, { getDocument, stockLevels, tallies, currency, today }),
 );
@@ -58,11 +72,6 @@ export const selectCountLines = createSelector(
 export const selectCountSummary = createSelector([selectCountLines, selectCurrency], summariseCountLines);
 
 // The remaining `(state, count)` selectors are for an editable count. A scan costs them one pass over the tallies.
-
-const selectArticleGetter = createSelector(
-  [selectArticleShards],
-  (articles) => (collection, id) => getDocument({ articles }, collection, id),
-);
 
 const selectStockedIds = createSelector(
   [passCount, selectStockLevels, selectArticleGetter],

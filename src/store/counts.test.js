@@ -100,6 +100,17 @@ it('values counted lines only, and an added article at its price per piece', asy
   });
 });
 
+it('does not value a submitted count again after a scan elsewhere', async () => {
+  const { phone, articles, countId, getCount } = await startCountingPhone();
+  const lines = [{ articleId: articles[0].id, expected: '10', counted: '9', unitCost: '2' }];
+  const submittedCount = { ...getCount(), status: 'submitted', lines };
+  const valuedLines = phone.select(selectCountLines, submittedCount);
+
+  await phone.dispatch(addToSubtotal(countId, articles[1].id, 1));
+
+  expect(phone.select(selectCountLines, submittedCount)).toBe(valuedLines);
+});
+
 it('refuses an entry once the count is submitted', async () => {
   const { phone, articles, countId, getCount } = await startCountingPhone();
   await phone.dispatch(submitCount(getCount()));

@@ -12,7 +12,7 @@ from purser.counts.schemas import Subtotal
 
 # Bounds the decoding time, which is spent under the sync lock.
 MAX_SIGNATURE_PIXELS = 4_000_000
-# A lone dot spans less than this share of the image, in both directions.
+# A lone dot spans less than this share of the image's longer side.
 MIN_SIGNATURE_EXTENT = 0.03
 INK_LUMINANCE = 160
 
@@ -48,4 +48,4 @@ def has_signature_strokes(png: bytes) -> bool:
     if ink.getextrema() != (0, 255):
         return False
     left, top, right, bottom = ink.getbbox() or (0, 0, 0, 0)
-    return max((right - left) / ink.width, (bottom - top) / ink.height) >= MIN_SIGNATURE_EXTENT
+    return max(right - left, bottom - top) / max(ink.size) >= MIN_SIGNATURE_EXTENT

@@ -70,7 +70,8 @@ it('renders a screenful of 2,000 lines, then only the scanned line, then only th
   expect(screen.getByText('3 of 2,000 counted')).toBeOnTheScreen();
   expect(takeRenderedTitles()).toEqual(['Article 0002']);
 
-  await fireEvent.scroll(screen.getByText('Article 0002'), {
+  const [list] = screen.container.queryAll((node) => node.type === 'RCTScrollView');
+  await fireEvent.scroll(list, {
     nativeEvent: {
       contentOffset: { x: 0, y: 800 },
       contentSize: { width: 400, height: 160_000 },
