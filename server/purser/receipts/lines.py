@@ -1,7 +1,8 @@
 """Checks a receipt's lines against its order, and builds their rows."""
 
 from decimal import Decimal
-from uuid import UUID
+from typing import Any
+from uuid import UUID, uuid4
 
 from sqlalchemy import select, union_all
 
@@ -15,7 +16,8 @@ from purser.orders.rules import calculate_outstanding_quantity
 from purser.organisations.context import TenantContext
 from purser.organisations.records import get_records_by_id
 from purser.receipts import errors
-from purser.receipts.models import GoodsReceiptLine, Measurement
+from purser.receipts.models import GoodsReceiptLine
+from purser.receipts.rows import LineRow, MeasurementRow
 from purser.receipts.rules import is_quantity_deviation, is_temperature_deviation
 from purser.receipts.schemas import ReceiptLineInput
 
@@ -77,8 +79,6 @@ def add_substitute_lines(context: TenantContext, order: Order, inputs: list[Rece
                 spend=Decimal(0),
             )
         )
-    # The unit of work has no relationship from which to order these inserts before the receipt's lines.
-    context.session.flush()
 
 
 def is_too_warm(order_line: OrderLine, line: ReceiptLineInput) -> bool:
@@ -100,10 +100,14 @@ def require_explanation(order_line: OrderLine, line: ReceiptLineInput) -> None:
         raise errors.DeviationNoteRequiredError(name=order_line.name)
 
 
-def build_line(order_line: OrderLine, line: ReceiptLineInput, currency: str) -> GoodsReceiptLine:
+def build_line(
+    order_line: OrderLine, line: ReceiptLineInput, currency: str, *, receipt_id: UUID, position: int
+) -> LineRow:
     unit_price = order_line.unit_price if line.unit_price is None else line.unit_price
-    return GoodsReceiptLine(
+    return LineRow(
         id=line.id,
+        receipt_id=receipt_id,
+        position=position,
         order_line_id=order_line.id,
         **{name: getattr(order_line, name) for name in ORDER_LINE_COLUMNS},
         is_substitute=line.order_line_id is None,
@@ -119,36 +123,42 @@ def build_line(order_line: OrderLine, line: ReceiptLineInput, currency: str) -> 
     )
 
 
-def build_measurements(order_line: OrderLine, line: ReceiptLineInput) -> list[Measurement]:
-    values = []
+def build_measurements(row: LineRow, line: ReceiptLineInput, first_position: int) -> list[MeasurementRow]:
+    values: list[dict[str, Any]] = []
     if line.temperature:
+        is_deviation = is_temperature_deviation(row.storage_class, line.temperature.value)
         reading = line.temperature.get_field_values()
-        values.append(reading | {"kind": "temperature", "unit": "°C"})
+        values.append(reading | {"kind": "temperature", "unit": "°C", "is_deviation": is_deviation})
     if line.weight_kg:
-        values.append({"kind": "weight", "unit": "kg", "value": line.weight_kg, "source": "manual"})
+        weight = {"value": line.weight_kg, "source": "manual"}
+        values.append(weight | {"kind": "weight", "unit": "kg", "is_deviation": False})
     return [
-        Measurement(
-            line_id=line.id,
-            article_id=order_line.article_id,
-            is_deviation=fields["kind"] == "temperature" and is_too_warm(order_line, line),
+        MeasurementRow(
+            id=uuid4(),
+            receipt_id=row.receipt_id,
+            position=position,
+            line_id=row.id,
+            article_id=row.article_id,
             **fields,
         )
-        for fields in values
+        for position, fields in enumerate(values, first_position)
     ]
 
 
 def build_receipt_rows(
-    context: TenantContext, order: Order, inputs: list[ReceiptLineInput]
-) -> tuple[list[GoodsReceiptLine], list[Measurement]]:
+    context: TenantContext, receipt_id: UUID, order: Order, inputs: list[ReceiptLineInput]
+) -> tuple[list[LineRow], list[MeasurementRow]]:
     """Validate `inputs`, add their substitutes to `order`, and return the receipt's child rows."""
     require_unused_line_ids(context, inputs)
     require_current_view(order, inputs)
     add_substitute_lines(context, order, inputs)
     order_lines = {line.id: line for line in order.lines}
-    lines, measurements = [], []
-    for line in inputs:
+    currency = context.organisation.currency
+    rows: list[LineRow] = []
+    measurements: list[MeasurementRow] = []
+    for position, line in enumerate(inputs):
         order_line = order_lines[line.order_line_id or line.id]
         require_explanation(order_line, line)
-        lines.append(build_line(order_line, line, context.organisation.currency))
-        measurements.extend(build_measurements(order_line, line))
-    return lines, measurements
+        rows.append(build_line(order_line, line, currency, receipt_id=receipt_id, position=position))
+        measurements.extend(build_measurements(rows[-1], line, len(measurements)))
+    return rows, measurements

@@ -1,9 +1,8 @@
 from datetime import date, datetime
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.ext.orderinglist import ordering_list
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from purser.core.database import Base
@@ -47,7 +46,7 @@ class GoodsReceiptLine(Base):
 class Measurement(Base):
     __tablename__ = "measurements"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
     receipt_id: Mapped[UUID] = mapped_column(ForeignKey("goods_receipts.id"), index=True)
     position: Mapped[int]
     # The id of a line of the same receipt.
@@ -98,9 +97,5 @@ class GoodsReceipt(ReplicatedRecord):
     reversed_by_name: Mapped[str | None]
     reversal_reason: Mapped[str | None]
 
-    lines: Mapped[list[GoodsReceiptLine]] = relationship(
-        lazy="selectin", order_by=GoodsReceiptLine.position, collection_class=ordering_list("position")
-    )
-    measurements: Mapped[list[Measurement]] = relationship(
-        lazy="selectin", order_by=Measurement.position, collection_class=ordering_list("position")
-    )
+    lines: Mapped[list[GoodsReceiptLine]] = relationship(lazy="selectin", order_by=GoodsReceiptLine.position)
+    measurements: Mapped[list[Measurement]] = relationship(lazy="selectin", order_by=Measurement.position)

@@ -1,5 +1,6 @@
 """Posts and reverses goods receipts."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
@@ -27,12 +28,15 @@ from purser.organisations.records import (
 from purser.receipts import errors
 from purser.receipts.documents import build_receipt_filter
 from purser.receipts.lines import build_receipt_rows, get_outstanding_quantity
-from purser.receipts.models import GoodsReceipt
+from purser.receipts.models import GoodsReceipt, GoodsReceiptLine
+from purser.receipts.rows import LineRow, MeasurementRow, insert_child_rows
 from purser.receipts.schemas import GoodsReceiptCreate, ReceiptReversalCreate
 from purser.stock.ledger import MovementInput, post_movements
 
 NUMBER_SERIES = "G"
 MAX_BACKDATING_DAYS = 90
+
+ReceiptLines = Sequence[LineRow | GoodsReceiptLine]
 
 
 def get_arrival_time(context: WriteContext, payload: GoodsReceiptCreate) -> datetime:
@@ -44,10 +48,9 @@ def get_arrival_time(context: WriteContext, payload: GoodsReceiptCreate) -> date
 
 
 def build_receipt(
-    context: WriteContext, payload: GoodsReceiptCreate, order: Order, location: Location
+    context: WriteContext, payload: GoodsReceiptCreate, order: Order, location: Location, lines: ReceiptLines
 ) -> GoodsReceipt:
     arrived_at = get_arrival_time(context, payload)
-    lines, measurements = build_receipt_rows(context, order, payload.lines)
     return GoodsReceipt(
         number=allocate_document_number(context, NUMBER_SERIES),
         status="posted",
@@ -68,8 +71,6 @@ def build_receipt(
         received_date=context.convert_to_local_time(arrived_at).date(),
         recorded_at=context.now,
         closed_at=context.now,
-        lines=lines,
-        measurements=measurements,
     )
 
 
@@ -79,10 +80,10 @@ def calculate_order_status(order: Order) -> str:
     return "partlyReceived" if any(line.received_qty for line in order.lines) else "sent"
 
 
-def update_order(context: WriteContext, order: Order, receipt: GoodsReceipt, sign: int) -> None:
-    """Add `receipt`'s quantities to `order`, or subtract them if `sign` is -1."""
+def update_order(context: WriteContext, order: Order, lines: ReceiptLines, sign: int) -> None:
+    """Add the quantities of `lines` to `order`, or subtract them if `sign` is -1."""
     order_lines = {line.id: line for line in order.lines}
-    for line in receipt.lines:
+    for line in lines:
         order_line = order_lines[line.order_line_id]
         order_line.received_qty = strip_trailing_zeros(order_line.received_qty + sign * line.qty)
         order_line.received_net += sign * line.net
@@ -93,7 +94,7 @@ def update_order(context: WriteContext, order: Order, receipt: GoodsReceipt, sig
     update_spend(context, order)
 
 
-def build_movements(receipt: GoodsReceipt, sign: int) -> list[MovementInput]:
+def build_movements(receipt: GoodsReceipt, lines: ReceiptLines, sign: int) -> list[MovementInput]:
     """A reversal's movements have the receipt's time, so that a count in between compensates them."""
     return [
         MovementInput(
@@ -103,7 +104,7 @@ def build_movements(receipt: GoodsReceipt, sign: int) -> list[MovementInput]:
             occurred_at=receipt.at,
             unit_cost=line.unit_price / line.pieces_per_pack,
         )
-        for line in receipt.lines
+        for line in lines
         if line.article_id and line.qty
     ]
 
@@ -119,15 +120,16 @@ def notify_users(
     )
 
 
-def count_deviating_lines(receipt: GoodsReceipt) -> int:
-    too_warm_ids = {measurement.line_id for measurement in receipt.measurements if measurement.is_deviation}
-    return sum(1 for line in receipt.lines if line.reason or line.id in too_warm_ids)
+def count_deviating_lines(lines: ReceiptLines, measurements: Sequence[MeasurementRow]) -> int:
+    too_warm_ids = {measurement.line_id for measurement in measurements if measurement.is_deviation}
+    return sum(1 for line in lines if line.reason or line.id in too_warm_ids)
 
 
-def record_receipt(context: WriteContext, order: Order, receipt: GoodsReceipt) -> None:
+def record_receipt(
+    context: WriteContext, order: Order, receipt: GoodsReceipt, lines: ReceiptLines, deviation_count: int
+) -> None:
     """Add `receipt` to the order's history, and tell the requester."""
-    deviation_count = count_deviating_lines(receipt)
-    kind = order.status if any(line.qty for line in receipt.lines) else "nothingReceived"
+    kind = order.status if any(line.qty for line in lines) else "nothingReceived"
     add_event(context, order, kind, event_id=receipt.id, receiptId=str(receipt.id))
     notification_kind = "receiptDeviation" if deviation_count else "orderReceived"
     notify_users(context, {order.requester_id}, notification_kind, receipt, count=deviation_count)
@@ -145,15 +147,17 @@ def receive_goods(context: WriteContext, receipt_id: UUID, payload: GoodsReceipt
 
     # Without autoflush each row is written once, in its final state.
     with context.session.no_autoflush:
-        receipt = build_receipt(context, payload, order, location)
+        lines, measurements = build_receipt_rows(context, receipt_id, order, payload.lines)
+        receipt = build_receipt(context, payload, order, location, lines)
         receipt.id = receipt_id
         context.stamp(receipt)
         for url in receipt.photo_urls:
             attach_file(context, url, receipt, IMAGE_TYPES)
         order.delivery_note_no = receipt.delivery_note_no or order.delivery_note_no
-        update_order(context, order, receipt, 1)
-        record_receipt(context, order, receipt)
-        post_movements(context, "receipt", receipt, build_movements(receipt, 1))
+        update_order(context, order, lines, 1)
+        record_receipt(context, order, receipt, lines, count_deviating_lines(lines, measurements))
+    insert_child_rows(context, lines, measurements)
+    post_movements(context, "receipt", receipt, build_movements(receipt, lines, 1))
     if payload.close_reason and order.closed_at is None:
         close_remainder(context, order, payload.close_reason)
     return receipt
@@ -174,7 +178,7 @@ def reverse_receipt(context: WriteContext, reversal_id: UUID, payload: ReceiptRe
     context.stamp(receipt)
 
     order = get_record(context, Order, receipt.order_id)
-    update_order(context, order, receipt, -1)
+    update_order(context, order, receipt.lines, -1)
     add_event(
         context,
         order,
@@ -183,7 +187,7 @@ def reverse_receipt(context: WriteContext, reversal_id: UUID, payload: ReceiptRe
         comment=payload.reason,
         receiptId=str(receipt.id),
     )
-    post_movements(context, "reversal", receipt, build_movements(receipt, -1))
+    post_movements(context, "reversal", receipt, build_movements(receipt, receipt.lines, -1))
     user_ids = {order.requester_id, receipt.received_by}
     notify_users(context, user_ids, "receiptReversed", receipt, text=payload.reason)
     return receipt
