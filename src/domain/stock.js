@@ -19,7 +19,7 @@ export function seesLocation(membership, locationId) {
 }
 
 export function isLowStock({ quantity, minQuantity }) {
-  return minQuantity !== null && Big(quantity).lt(minQuantity);
+  return minQuantity !== null && Number(quantity) < Number(minQuantity);
 }
 
 /** @returns {'negative' | 'out' | 'low' | null} */
