@@ -2,7 +2,7 @@ import { createContext, use, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { radii, textStyles } from '../theme';
+import { radii, textStyles, useTheme } from '../theme';
 import { Text } from './Text';
 
 const MESSAGE_MILLISECONDS = 3000;
@@ -10,16 +10,22 @@ const ACTION_MESSAGE_MILLISECONDS = 6000;
 
 const FeedbackContext = createContext(null);
 
-/** Returns `{ showMessage({ text, action, isError }), setBottomOffset }`. `action` is `{ label, onPress }`. */
+/**
+ * Returns `{ showMessage({ text, action, isError }), dismissMessage, setBottomOffset }`.
+ * `action` is `{ label, onPress }`.
+ */
 export function useFeedback() {
   return use(FeedbackContext);
 }
 
+/** It is outside Paper's provider, so that a message shows above a sheet and a sheet can show a message. */
 export function FeedbackProvider({ children }) {
+  const { paperTheme } = useTheme();
   const [message, setMessage] = useState(null);
   const [bottomOffset, setBottomOffset] = useState(0);
   const [feedback] = useState(() => ({
     setBottomOffset,
+    dismissMessage: () => setMessage(null),
     showMessage(newMessage) {
       AccessibilityInfo.announceForAccessibility(newMessage.text);
       setMessage((previous) => ({ ...newMessage, key: (previous?.key ?? 0) + 1 }));
@@ -32,6 +38,7 @@ export function FeedbackProvider({ children }) {
       {message ? (
         <Snackbar
           key={message.key}
+          theme={paperTheme}
           visible
           duration={message.action || message.isError ? ACTION_MESSAGE_MILLISECONDS : MESSAGE_MILLISECONDS}
           action={message.action && { ...message.action, labelStyle: textStyles.strong }}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useTheme } from '../theme';
 import { IconButton } from './Button';
+import { useFeedback } from './Feedback';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -20,6 +22,7 @@ const ENTERING_MILLISECONDS = 180;
 export function Sheet({ title, subtitle, tall = false, footer, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { dismissMessage } = useFeedback();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xxl;
@@ -29,6 +32,9 @@ export function Sheet({ title, subtitle, tall = false, footer, onClose, children
     paddingBottom: Math.max(insets.bottom, keyboardHeight) + (tall && !footer ? 0 : spacing.lg),
     backgroundColor: colors[tall ? 'background' : 'surface'],
   };
+
+  // An earlier message would cover the sheet's last option.
+  useEffect(() => dismissMessage(), [dismissMessage]);
 
   return (
     <Portal>

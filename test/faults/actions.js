@@ -73,6 +73,7 @@ function changePrice({ phone, hotel, chance }) {
     articleId: chance.pickItem(hotel.articleIds),
     unitPrice: String(chance.pickInteger(5, 40)),
     validFrom: phone.select(selectToday),
+    validTo: null,
   };
   return enqueueChanges({ entity: 'price', payload });
 }
