@@ -1,5 +1,3 @@
-import { getOrCreate } from '../../src/utils/memoize';
-
 async function encodeFile(uri) {
   const blob = await (await fetch(uri)).blob();
   return new Promise((resolve) => {
@@ -23,8 +21,6 @@ function openPrintDialog(html) {
  * appended to it instead.
  */
 export function createFakePrinter(preview) {
-  const encodedAssets = new Map();
-
   async function submitJob(job, destination) {
     if (preview.printJobs) preview.printJobs.push({ ...job, destination });
     else openPrintDialog(job.html);
@@ -34,7 +30,7 @@ export function createFakePrinter(preview) {
     print: (job) => submitJob(job, 'printer'),
     sharePdf: (job) => submitJob(job, 'file'),
     encodeFile,
-    // In a browser, an asset module is its URL. A phone reads an asset offline too, hence the cache.
-    encodeAsset: (url) => getOrCreate(encodedAssets, url, () => encodeFile(url)),
+    // In a browser, an asset module is its URL.
+    encodeAsset: encodeFile,
   };
 }

@@ -16,10 +16,14 @@ async function capturePdf(phone, name, submit) {
 test('labels and temperature log', async ({ openPhone, capture }) => {
   const phone = await openPhone(STOREKEEPER);
   const { t } = phone;
+  await phone.openTab(t('menu.stock'));
+  await capturePdf(phone, 'stock-list', () => chooseDownload(phone, 'pdf'));
   await phone.openFromMore(t('menu.labels'));
   await capture(phone, 'labels-empty');
   await phone.tap(t('nouns.location'));
-  await phone.tap('Lobby bar', 'radio');
+  await phone.tap('Main store', 'radio');
+  await phone.expectText(t('actions.undo'));
+  await phone.expectNoText(t('actions.undo'));
   await capture(phone, 'labels');
   await phone.tap(new RegExp(`^${t('labels.preview', { count: 2 }).replace('2', '\\d+')}$`));
   await phone.tap(t('quantity.increase', { name: t('labels.skipCount') }));
@@ -71,6 +75,8 @@ test('stock reports', async ({ openPhone, capture }) => {
   await phone.tapRow('Main store');
   await phone.expectText(t('totals.total'));
   await capture(phone, 'variance-count');
+  await phone.tap(t('stockReports.variance.openCount'));
+  await capturePdf(phone, 'count', () => chooseDownload(phone, 'pdf'));
 });
 
 test('empty and offline reports', async ({ openPhone, capture }) => {

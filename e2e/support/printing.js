@@ -1,10 +1,6 @@
-import { execFile } from 'node:child_process';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
-import { ROOT_DIRECTORY } from '../../dev/environment/settings';
-
-const PYTHON_PROGRAM = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
+import { runServerProgram } from '../../dev/environment/processes';
 
 /** Resolves to the job that the app hands to its printer during `submit`. */
 export async function receivePrintJob(phone, submit) {
@@ -23,11 +19,7 @@ export async function renderPdf(browser, job, pdfPath) {
 
 /** Resolves to `{ size, text, imageCount, codes }` per page, as PDFium and ZXing read it. */
 export async function readPdf(pdfPath) {
-  const { stdout } = await promisify(execFile)(PYTHON_PROGRAM, [
-    path.join(__dirname, 'read_pdf.py'),
-    pdfPath,
-  ]);
-  return JSON.parse(stdout);
+  return JSON.parse(await runServerProgram('python', [path.join(__dirname, 'read_pdf.py'), pdfPath]));
 }
 
 /** Chooses the file `type`, 'pdf' or 'csv', from the download button in the header. */

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { countPositions, getLabelLayout, getLabelOffset } from '../../domain/printing/labels';
+import {
+  countPositions,
+  getLabelLayout,
+  getLabelOffset,
+  LABEL_LINE_HEIGHT,
+} from '../../domain/printing/labels';
 import { PAPER_SIZES } from '../../domain/printing/pages';
 import { spacing, useTheme } from '../../theme';
 import { Text } from '../Text';
@@ -17,7 +22,7 @@ function LabelContent({ label, format, scale }) {
   const getTextProps = (size) => ({
     color: 'onPaper',
     allowFontScaling: false,
-    style: { fontSize: size * scale, lineHeight: size * scale * 1.3 },
+    style: { fontSize: size * scale, lineHeight: size * scale * LABEL_LINE_HEIGHT },
   });
   return (
     <>

@@ -10,6 +10,9 @@ const MAX_COPY_COUNT = 99;
 const INTERNAL_CODE_PREFIX = 'PU-';
 /** The white border that ISO 18004 requires around a QR code, in modules. */
 const QUIET_ZONE_MODULES = 4;
+/** The height that text leaves free, because printers feed sheets with an offset. */
+const VERTICAL_CLEARANCE = 6;
+export const LABEL_LINE_HEIGHT = 1.25;
 
 /** By Avery product number. The grid is centred on the paper, and `gap` separates its columns. */
 export const LABEL_FORMATS = {
@@ -61,11 +64,13 @@ export function getLabelOffset({ paper, columnCount, rowCount, width, height, ga
 export function getLabelLayout({ width, height }) {
   const codeSize = Math.min(height - 1.5, width * 0.42);
   const nameSize = Math.min((width - codeSize) / 11.5, height / 8.4);
+  const detailSize = Math.max(2.3, nameSize * 0.72);
+  const nameHeight = height - VERTICAL_CLEARANCE - 2 * detailSize * LABEL_LINE_HEIGHT;
   return {
     codeSize,
     nameSize,
-    detailSize: Math.max(2.3, nameSize * 0.72),
-    nameLineCount: height < 30 ? 3 : 4,
+    detailSize,
+    nameLineCount: Math.floor(nameHeight / (nameSize * LABEL_LINE_HEIGHT)),
   };
 }
 
@@ -85,7 +90,7 @@ function buildCss(format) {
   const { codeSize, nameSize, detailSize, nameLineCount } = getLabelLayout(format);
   return `
     .label { position: absolute; width: ${format.width}mm; height: ${format.height}mm; padding: 0 2.5mm 0 0.5mm;
-      display: flex; align-items: center; overflow: hidden; color: #000; line-height: 1.25; font-size: ${detailSize}mm; }
+      display: flex; align-items: center; overflow: hidden; color: #000; line-height: ${LABEL_LINE_HEIGHT}; font-size: ${detailSize}mm; }
     .label svg { flex: none; width: ${codeSize}mm; height: ${codeSize}mm; }
     .label div { min-width: 0; }
     .label b, .label p { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; }

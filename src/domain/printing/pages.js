@@ -42,7 +42,8 @@ export function buildPrintJob({ title, language, paper, fonts, css, pages }) {
     @page { size: ${width}mm ${height}mm; margin: 0; }
     * { box-sizing: border-box; margin: 0; padding: 0; }
     html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-    body { font-family: Document, sans-serif; font-variant-ligatures: none; overflow-wrap: anywhere; }
+    body { font-family: Document, sans-serif; font-variant-ligatures: none; overflow-wrap: anywhere;
+      text-rendering: geometricPrecision; word-spacing: 0.25mm; }
     .page { position: relative; width: ${width}mm; min-height: ${height - PAGE_HEIGHT_TOLERANCE}mm; }
     .page + .page { break-before: page; }
     ${css}`;

@@ -65,7 +65,7 @@ function buildCss(colors) {
     footer small:last-child { flex: none; }`;
 }
 
-/** Drops empty lines, so that a text of mostly line breaks cannot outgrow a page. */
+/** Collapses runs of line breaks, which would print as blank space. */
 function normaliseCell(cell) {
   const { text, ...options } = typeof cell === 'object' && cell !== null ? cell : { text: cell };
   return { ...options, text: (text ?? '').replace(/\s*[\r\n]\s*/g, '\n') };
