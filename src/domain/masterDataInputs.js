@@ -49,7 +49,7 @@ const amountSchema = createDecimalSchema({
   rangeMessage: 'validation.amountRange',
   decimalsMessage: 'validation.threeDecimals',
 });
-const taxRateSchema = createDecimalSchema({
+export const taxRateSchema = createDecimalSchema({
   min: 0,
   max: 100,
   decimals: 3,
