@@ -13,10 +13,10 @@ function readSettingsFile(name) {
 export const settings = { ...readSettingsFile('settings.env'), ...readSettingsFile('settings.local.env') };
 
 export function findChromium() {
-  const names = ['chromium', 'chromium-browser', 'google-chrome'];
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    names.map((name) => path.join(directory, name)),
-  );
+  // The headless shell comes first, because it draws no browser window for each test.
+  const names = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+  const directories = process.env.PATH.split(path.delimiter);
+  const candidates = names.flatMap((name) => directories.map((directory) => path.join(directory, name)));
   const executable = settings.CHROMIUM_PATH || candidates.find(existsSync);
   if (!executable) {
     throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH in dev/settings.local.env.');

@@ -16,7 +16,6 @@ from purser.core.error_handlers import register_error_handlers
 from purser.core.errors import Problem, list_error_codes
 from purser.core.logs import RequestLogMiddleware, configure_logging
 from purser.core.settings import get_settings
-from purser.counts.router import router as counts_router
 from purser.invoices.router import router as invoices_router
 from purser.operations.router import router as operations_router
 from purser.orders.router import router as orders_router
@@ -47,7 +46,6 @@ ROUTERS = [
     punch_out_router,
     stock_router,
     receipts_router,
-    counts_router,
     invoices_router,
     stock_reports_router,
     reports_router,

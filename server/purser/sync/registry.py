@@ -8,7 +8,6 @@ from purser.orders import resources as orders
 from purser.organisations import resources as organisations
 from purser.organisations.replication import ChangeType, Collection
 from purser.people import resources as people
-from purser.price_lists import resources as price_lists
 from purser.punch_out import resources as punch_out
 from purser.receipts import resources as receipts
 from purser.stock import resources as stock
@@ -20,7 +19,6 @@ FEATURES = [
     notifications,
     people,
     catalogue,
-    price_lists,
     punch_out,
     orders,
     suppliers,

@@ -1,4 +1,0 @@
-# STUB
-from fastapi import APIRouter
-
-router = APIRouter()
