@@ -200,7 +200,7 @@ export function SlowMoversReport(props) {
           <Chip
             icon="timer-sand"
             trailingIcon="chevron-down"
-            label={t('dates.days', { count: idleDayCount })}
+            label={t('stockReports.slowMovers.days', { count: idleDayCount })}
             onPress={() => setIsChoosing(true)}
           />
         }
@@ -220,7 +220,10 @@ export function SlowMoversReport(props) {
       {isChoosing ? (
         <OptionSheet
           title={t('stockReports.slowMovers.threshold')}
-          options={IDLE_DAY_COUNTS.map((count) => ({ value: count, label: t('dates.days', { count }) }))}
+          options={IDLE_DAY_COUNTS.map((count) => ({
+            value: count,
+            label: t('stockReports.slowMovers.days', { count }),
+          }))}
           value={idleDayCount}
           onSelect={setIdleDayCount}
           onClose={() => setIsChoosing(false)}

@@ -36,7 +36,6 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { usePagedServerData, useServerData } from '../../hooks/useServerData';
 import { useFormat } from '../../i18n/format';
 import { selectDocumentGetter, selectToday } from '../../store/selectors';
-import { joinDetails } from '../../utils/text';
 
 const GROUPINGS = ['count', 'article'];
 
@@ -50,7 +49,7 @@ function CountRow({ count, kind }) {
     <ListRow
       leading={isNarrow ? null : <IconTile icon="clipboard-check-outline" />}
       title={location?.name}
-      subtitle={joinDetails(formatDate(count.date, 'medium'), count.number)}
+      subtitle={[formatDate(count.date, 'medium'), count.number].join(isNarrow ? '\n' : ' · ')}
       trailing={
         <RowAmount
           amount={formatMoney(count[kind])}

@@ -113,7 +113,7 @@ export function TemperatureLogScreen() {
     <Screen
       header={
         <Header
-          title={t('menu.temperatureLog')}
+          title={t('temperatureLog.title')}
           actions={<TemperatureDownloadButton query={{ ...filters, deviationsOnly }} log={log} />}
         >
           <ChipRow>
