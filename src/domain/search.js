@@ -4,7 +4,7 @@ import { COLUMN, expandArticle } from './articleRow';
 import { parseBarcode } from './barcode';
 import { findArticleByBarcode, getNumericPrices, getRows, getSearchTexts } from './catalogueIndex';
 import { compareValues } from '../utils/collections';
-import { memoizeByObject } from '../utils/memoize';
+import { getOrCreate, memoizeByObject } from '../utils/memoize';
 import { splitSearchWords } from '../utils/text';
 
 // A shorter word matches only at the start of a word, where "gi" finds gin and not Parmigiano.
@@ -113,9 +113,35 @@ function rankMatches(shards, findIndexes, options) {
   };
 }
 
-function findTypoIndexes(shard, words) {
-  const texts = getSearchTexts(shard);
-  return words.reduce((indexes, word) => typoMatcher.filter(texts, word, indexes) ?? [], undefined);
+/** One typo leaves the letters before or those after the word's middle letter intact. */
+function findTypoCandidates(texts, words) {
+  return words.reduce(
+    (indexes, word) => {
+      const middle = word.length >> 1;
+      const start = word.slice(0, middle);
+      const end = word.slice(middle + 1);
+      return indexes.filter((index) => texts[index].includes(start) || texts[index].includes(end));
+    },
+    texts.map((_, index) => index),
+  );
+}
+
+/** Returns the matching indexes by shard. The matcher is slow and compiles each word, so it runs once, on few rows. */
+function findTypoIndexes(shards, words) {
+  const candidates = shards.filter(Boolean).flatMap((shard) => {
+    const texts = getSearchTexts(shard);
+    return findTypoCandidates(texts, words).map((index) => ({ shard, index, text: texts[index] }));
+  });
+  const texts = candidates.map((candidate) => candidate.text);
+  const positions = words.reduce(
+    (matches, word) => typoMatcher.filter(texts, word, matches) ?? [],
+    undefined,
+  );
+  const indexesByShard = new Map();
+  for (const { shard, index } of positions.map((position) => candidates[position])) {
+    getOrCreate(indexesByShard, shard, () => []).push(index);
+  }
+  return indexesByShard;
 }
 
 /**
@@ -156,5 +182,6 @@ export function searchArticles(shards, query) {
   if (hasTextMatch || !mayHaveTypo) {
     return { ...result, isApproximate: false };
   }
-  return { ...rankMatches(shards, (shard) => findTypoIndexes(shard, words), options), isApproximate: true };
+  const typoIndexes = findTypoIndexes(shards, words);
+  return { ...rankMatches(shards, (shard) => typoIndexes.get(shard) ?? [], options), isApproximate: true };
 }

@@ -57,6 +57,13 @@ it('tolerates a typo when nothing matches', () => {
   ]);
 });
 
+it.each(['samlon', 'slamon', 'salomn', 'salon', 'salnon', 'sallmon', 'salmin'])(
+  'finds salmon for %s',
+  (text) => {
+    expect(searchNames(buildShards('Salmon fillet', 'Brie'), text)).toEqual(['Salmon fillet']);
+  },
+);
+
 it('finds part of a word after a shorter search matched only word starts', () => {
   const shards = buildShards('Buttermilk');
   searchNames(shards, 'mi');
