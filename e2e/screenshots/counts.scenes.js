@@ -50,7 +50,7 @@ test('counting', async ({ server, openPhone, capture }) => {
   await capture(phone, 'scan-and-go-unknown-offline');
   await phone.setOffline(false);
 
-  await phone.tap(t('actions.review'));
+  await phone.tap(t('inventory.review'));
   await capture(phone, 'count-review');
   await phone.tap(t('inventory.submit.action'));
   await capture(phone, 'count-submit');

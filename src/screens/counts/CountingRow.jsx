@@ -70,7 +70,7 @@ export const CountingRow = memo(function CountingRow({ count, article, showsExpe
 const styles = StyleSheet.create({
   pill: {
     minWidth: 68,
-    maxWidth: '42%',
+    maxWidth: '52%',
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',

@@ -24,7 +24,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { cancelCount, selectCountArticles, selectCountedTallies } from '../../store/counts';
 import { selectDocuments } from '../../store/selectors';
 import { groupBy, sortByName } from '../../utils/collections';
-import { filterBySearch, joinDetails } from '../../utils/text';
+import { filterBySearch } from '../../utils/text';
 import { ArticlePickerSheet } from '../catalogue/ArticlePickerSheet';
 import { CountDownloadButton } from '../stockReports/CountDownloadButton';
 
@@ -139,10 +139,7 @@ export function CountingView({ count }) {
   const header = (
     <Header
       title={count.locationName}
-      subtitle={joinDetails(
-        count.round > 1 ? t('inventory.recount.label') : t('inventory.singular'),
-        count.number,
-      )}
+      subtitle={count.number ?? t('inventory.singular')}
       actions={
         <>
           <CountDownloadButton count={count} />
@@ -158,7 +155,7 @@ export function CountingView({ count }) {
       <Button
         grow
         variant="outline"
-        label={t('actions.review')}
+        label={t('inventory.review')}
         onPress={() => openScreen('CountReview', params)}
       />
       <Button

@@ -109,7 +109,7 @@ function ScanAndGo({ count, onReview }) {
           label={t('scan.typeCode')}
           onPress={() => setSheet({ name: 'code' })}
         />
-        <Button grow label={t('actions.review')} onPress={onReview} />
+        <Button grow label={t('inventory.review')} onPress={onReview} />
       </Row>
     </>
   );
