@@ -197,4 +197,6 @@ def create_stock_state(hotel: Hotel, now: datetime) -> None:
     if lines := build_pack_lines(list_outlet_supplies(hotel, "Kitchen"), 0.5)[:4]:
         request_transfer(hotel, "Kitchen", now - timedelta(minutes=47), lines)
     if lines := build_pack_lines(list_outlet_supplies(hotel, "Lobby bar"), 0.9):
+        # Raises the value above the bar manager's limit.
+        lines.append({"article_id": find_last_pack(hotel, "Champagne Brut").id, "qty": 24})
         request_transfer(hotel, "Lobby bar", now - timedelta(minutes=16), lines, "For the anniversary party.")

@@ -71,8 +71,8 @@ export function EditableStockLineRow({
   const getDocument = useSelector(selectDocumentGetter);
   const membership = useSelector(selectMembership);
   const isStockKnown = Boolean(locationId) && seesLocation(membership, locationId);
-  const available =
-    isStockKnown && formatStock(getStockLevel(getDocument, line.articleId, locationId).quantity, line);
+  const level = isStockKnown ? getStockLevel(getDocument, line.articleId, locationId) : null;
+  const available = level && formatStock(level.quantity, line);
 
   return (
     <Column gap="sm" style={styles.row}>
@@ -87,7 +87,9 @@ export function EditableStockLineRow({
         </Text>
         {isShort ? (
           <Text variant="captionStrong" color="danger">
-            {t('stock.onlyAvailable', { quantity: available })}
+            {Number(level.quantity) > 0
+              ? t('stock.onlyAvailable', { quantity: available })
+              : t('stock.notInStock')}
           </Text>
         ) : null}
       </Column>
