@@ -14,6 +14,7 @@ test('passkeys', async ({ openPhone, capture }) => {
   await capture(phone, 'passkeys');
   await phone.tap(t('passkeys.add'));
   await phone.expectText(t('errors.passkey_exists'));
+  await phone.expectNoText(t('errors.passkey_exists'));
   await phone.setOffline(true);
   await phone.expectText(t('errors.offline'));
   await capture(phone, 'passkeys-offline');

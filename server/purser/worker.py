@@ -1,5 +1,6 @@
 """The background worker. Run it with `celery --app purser.worker worker --beat`."""
 
+import gc
 from uuid import UUID
 
 from celery.signals import setup_logging
@@ -22,6 +23,10 @@ CLEAN_UP_INTERVAL_SECONDS = 3600
 
 EMAIL_KINDS = [*order_emails.EMAIL_KINDS, *people_emails.EMAIL_KINDS, *supplier_emails.EMAIL_KINDS]
 
+# An import allocates several objects per row. At Python's default, collecting takes a third of its CPU time.
+GC_ALLOCATION_THRESHOLD = 50_000
+
+gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 app = get_celery_app()
 
 

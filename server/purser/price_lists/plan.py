@@ -158,7 +158,9 @@ def plan_import(
 ) -> ImportPlan:
     """Match `rows` to the supplier's articles by SKU. `valid_from` defaults to the organisation's today."""
     supplier = get_active_record(context, Supplier, supplier_id)
-    plan = ImportPlan(supplier.id, valid_from or context.today, context.sync_version, deactivate_missing)
+    # A file without one importable row was misread, and would otherwise empty the supplier's catalogue.
+    deactivates_missing = deactivate_missing and any(row.is_importable for row in rows)
+    plan = ImportPlan(supplier.id, valid_from or context.today, context.sync_version, deactivates_missing)
     category_ids = resolve_categories(context, plan, rows)
     articles = load_articles_by_sku(context, plan)
     barcode_holders = load_barcode_holders(context)

@@ -127,7 +127,10 @@ def read_workbook(content: bytes) -> list[Sheet]:
     if reader.returncode != 0:
         raise build_size_error()
     return [
-        Sheet(name, [(number, [convert_workbook_cell(value) for value in values]) for number, values in rows])
+        Sheet(
+            name.strip(),
+            [(number, [convert_workbook_cell(value) for value in values]) for number, values in rows],
+        )
         for name, rows in json.loads(reader.stdout).items()
     ]
 

@@ -1,4 +1,7 @@
 import json
+import subprocess
+import sys
+from pathlib import Path
 
 import pytest
 from typer.testing import CliRunner
@@ -77,3 +80,17 @@ def test_barcode_of_another_article_is_left_off(hotel, import_text):
     result = import_text("SKU,Name,Price,EAN\n1,Milk,1.10,96385074")
 
     assert (result.stderr, result.stdout[:5]) == ("Row 2: barcode '96385074': in_use\n", "1 new")
+
+
+def test_command_in_its_own_process_changes_a_pack(hotel, tmp_path):
+    """Unlike pytest's process, the command's does not load every feature's models."""
+    hotel.create_article(sku="1")
+    path = tmp_path / "prices.csv"
+    path.write_text("SKU,Name,Price,Pack\n1,Milk,13.20,12 x 1 L")
+    options = ("--organisation", hotel.id, "--supplier", hotel.supplier["id"])
+
+    subprocess.run(
+        [Path(sys.executable).with_name("purser"), "import-price-list", path, *options], check=True
+    )
+
+    assert hotel.admin.list_items("/articles")[0]["piecesPerPack"] == 12

@@ -188,6 +188,24 @@ def test_only_articles_in_no_row_are_deactivated_on_request(hotel, deactivate_mi
     assert {sku for sku, article in list_articles_by_sku(hotel).items() if article["active"]} == expected
 
 
+def test_file_without_an_importable_row_deactivates_nothing(hotel):
+    hotel.create_article(sku="1")
+
+    job = import_file(hotel, "SKU,Name,Price\n,Butter,2.40", deactivateMissing=True)
+
+    assert (job["counts"]["deactivated"], list_articles_by_sku(hotel)["1"]["active"]) == (0, True)
+
+
+def test_sheet_name_may_end_in_a_space(hotel):
+    upload = upload_file(
+        hotel, create_workbook([], **{"Dairy ": [["SKU", "Name", "Price"], ["1", "Butter", 2.4]]})
+    )
+
+    preview = hotel.admin.post(f"{PATH}/{upload['id']}/preview", {"sheetName": upload["sheets"][0]["name"]})
+
+    assert preview["counts"]["new"] == 1
+
+
 def test_piece_count_scales_a_measured_pack(hotel):
     hotel.create_article(sku="1", unit="l", packSize="6", piecesPerPack=6, packLabel="6 × 1 L")
 
