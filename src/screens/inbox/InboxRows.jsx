@@ -17,7 +17,7 @@ export function InboxOrderRow({ order }) {
   return (
     <ListRow
       leading={isNarrow ? null : <IconTile {...INBOX_STATUSES[getInboxStatus(order)]} />}
-      title={t('orders.title', { number: order.number })}
+      title={isNarrow ? order.number : t('orders.title', { number: order.number })}
       subtitle={`${joinDetails(order.locationName, t('counts.articles', { count: order.lines.length }))}\n${t('orders.deliveryOn', { date: formatDay(order.deliveryDate) })}`}
       trailing={
         <RowAmount amount={formatMoney(order.total)}>

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -56,7 +57,7 @@ function SummaryCard({ invoice, match }) {
   const { formatMoney, formatDate } = useFormat();
   return (
     <Card fill="brand">
-      <Column>
+      <Column gap="xs">
         <Row spread wrap gap="sm">
           <Text variant="display" color="onBrand" numeric>
             {formatMoney(invoice.total)}
@@ -78,9 +79,11 @@ function SummaryCard({ invoice, match }) {
 function TotalsCard({ invoice, match }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const goodsNet = invoice.charges.reduce((net, charge) => net.minus(charge.amount), Big(invoice.net));
   return (
     <Card>
       <Column gap="xs">
+        {invoice.charges.length > 0 ? <DetailRow label={t('invoices.goods')} value={formatMoney(goodsNet)} /> : null}
         {invoice.charges.map((charge, index) => (
           <DetailRow key={index} label={charge.name} value={formatMoney(charge.amount)} />
         ))}
