@@ -8,6 +8,7 @@ import {
   nonNegativeQuantitySchema,
   unitPriceSchema,
 } from './inputs';
+import { taxRateSchema } from './masterDataInputs';
 import { getDecimalPlaces } from './money';
 
 const MAX_AMOUNT = 999_999_999;
@@ -31,13 +32,7 @@ export function createChargeSchema(currency) {
       name: nameSchema,
       isCredit: z.boolean(),
       amount: createAmountSchema(currency),
-      taxRate: createDecimalSchema({
-        min: 0,
-        max: 100,
-        decimals: 3,
-        rangeMessage: 'invoices.validation.taxRate',
-        decimalsMessage: 'validation.threeDecimals',
-      }),
+      taxRate: taxRateSchema,
     })
     .transform(({ isCredit, amount, ...charge }) => ({
       ...charge,

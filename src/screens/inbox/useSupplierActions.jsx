@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet, DeclineSheet, DeliveryNoteSheet } from './SupplierSheets';
 import { Button } from '../../components/Button';
+import { useFeedback } from '../../components/Feedback';
 import { Row } from '../../components/Layout';
 import { canAddDeliveryNote, getInboxStatus } from '../../domain/inbox';
 import { isInvoiceable } from '../../domain/invoices';
@@ -17,21 +18,28 @@ const SHEETS = { confirm: ConfirmationSheet, decline: DeclineSheet, deliveryNote
  */
 export function useSupplierActions(order) {
   const { t } = useTranslation();
+  const { dismissMessage } = useFeedback();
   const openScreen = useOpenScreen();
   const [sheetName, setSheetName] = useState(null);
   const status = getInboxStatus(order);
   const isOpen = isAwaitingDelivery(order);
-  const OpenSheet = SHEETS[sheetName];
+  const ActiveSheet = SHEETS[sheetName];
+
+  // The message of the previous step would cover the sheet's fields.
+  function openSheet(name) {
+    dismissMessage();
+    setSheetName(name);
+  }
 
   const confirm = isOpen && {
     icon: status === 'new' ? 'check' : 'calendar-arrow-right',
     label: status === 'new' ? t('inbox.confirm') : t('inbox.changeDate'),
-    onPress: () => setSheetName('confirm'),
+    onPress: () => openSheet('confirm'),
   };
   const addNote = canAddDeliveryNote(order) && {
     icon: 'file-upload-outline',
     label: t('deliveryNotes.add'),
-    onPress: () => setSheetName('deliveryNote'),
+    onPress: () => openSheet('deliveryNote'),
   };
   const recordInvoice = isInvoiceable(order) && {
     icon: 'file-document-plus-outline',
@@ -42,7 +50,7 @@ export function useSupplierActions(order) {
     icon: 'truck-remove-outline',
     label: order.status === 'sent' ? t('inbox.declineOrder') : t('inbox.declineRemainder'),
     isDestructive: true,
-    onPress: () => setSheetName('decline'),
+    onPress: () => openSheet('decline'),
   };
 
   function renderFooter() {
@@ -64,6 +72,6 @@ export function useSupplierActions(order) {
   return {
     footer: renderFooter(),
     menuActions: [confirm, addNote, recordInvoice, decline],
-    sheet: OpenSheet ? <OpenSheet order={order} onClose={() => setSheetName(null)} /> : null,
+    sheet: ActiveSheet ? <ActiveSheet order={order} onClose={() => setSheetName(null)} /> : null,
   };
 }

@@ -83,7 +83,9 @@ function TotalsCard({ invoice, match }) {
   return (
     <Card>
       <Column gap="xs">
-        {invoice.charges.length > 0 ? <DetailRow label={t('invoices.goods')} value={formatMoney(goodsNet)} /> : null}
+        {invoice.charges.length > 0 ? (
+          <DetailRow label={t('invoices.goods')} value={formatMoney(goodsNet)} />
+        ) : null}
         {invoice.charges.map((charge, index) => (
           <DetailRow key={index} label={charge.name} value={formatMoney(charge.amount)} />
         ))}
