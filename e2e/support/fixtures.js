@@ -37,8 +37,11 @@ export const test = base.extend({
 
   hotel: async ({ server }, use) => use(await setUpSmallHotel(server)),
 
+  /** `[script, argument]` pairs that run in each phone's page before the app. */
+  initScripts: [[], { option: true }],
+
   /** `openPhone(email, { organisationName, preview })` opens another phone, signed in if `email` is given. */
-  async openPhone({ browser, server, locale }, use) {
+  async openPhone({ browser, server, locale, initScripts }, use) {
     const contexts = [];
     const pageErrors = [];
     await use(async (email, { organisationName, preview } = {}) => {
@@ -48,6 +51,7 @@ export const test = base.extend({
         apiUrl: server.apiUrl,
         ...preview,
       });
+      for (const [script, argument] of initScripts) await context.addInitScript(script, argument);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       await page.goto(process.env.E2E_PREVIEW_URL);

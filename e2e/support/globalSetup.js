@@ -16,9 +16,10 @@ import { createTestName } from '../../dev/environment/testServer';
 
 const PREVIEW_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 
-function exportPreview() {
+function exportPreview({ keepsFunctionNames }) {
+  const flags = ['--platform', 'web', ...(keepsFunctionNames ? ['--no-minify'] : [])];
   const options = { cwd: ROOT_DIRECTORY, env: { ...process.env, ...EXPO_ENV } };
-  return promisify(execFile)(EXPO_PROGRAM, ['export', '--platform', 'web', './dev'], options);
+  return promisify(execFile)(EXPO_PROGRAM, ['export', ...flags, './dev'], options);
 }
 
 async function createDemoTemplate(name, fileDirectory) {
@@ -29,14 +30,17 @@ async function createDemoTemplate(name, fileDirectory) {
 }
 
 /** Builds the browser preview and a demo database that every test starts from. Returns the teardown. */
-export default async function setUpSuite() {
+export default async function setUpSuite(config) {
   await requireRedis();
   const template = createTestName();
   const fileDirectory = await mkdtemp(path.join(tmpdir(), 'purser-'));
   const removeTemplate = () =>
     Promise.all([dropDatabase(template), removeRedisKeys(template), rm(fileDirectory, { recursive: true })]);
 
-  const results = await Promise.allSettled([exportPreview(), createDemoTemplate(template, fileDirectory)]);
+  const results = await Promise.allSettled([
+    exportPreview(config.metadata),
+    createDemoTemplate(template, fileDirectory),
+  ]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) {
     await removeTemplate();

@@ -56,7 +56,7 @@ export function BarChart({ bars, height = 84, onPressBar }) {
           />
         ) : null}
       </View>
-      <View style={styles.columns}>
+      <View role="figure" style={styles.columns}>
         {bars.map((bar, index) => {
           const Container = onPressBar ? Touchable : View;
           const containerProps = onPressBar
