@@ -115,7 +115,8 @@ test('conflicts and refusals', async ({ server, openPhone, capture }) => {
   const { t } = phone;
   await phone.setOffline(true);
   await openRecordList(phone, 'article');
-  await phone.search('butter');
+  await phone.search(`${butter.name} ${butter.sku}`);
+  await phone.expectText(t('counts.articles', { count: 1 }));
   await phone.tapRow(butter.name);
   await fillField(
     phone,

@@ -8,7 +8,8 @@ import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { Touchable } from '../Touchable';
 
-export function ColorSwatches({ value, onChange }) {
+/** Six in a row, or four with `isNarrow`, so that every row is full. */
+export function ColorSwatches({ value, isNarrow, onChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -20,7 +21,7 @@ export function ColorSwatches({ value, onChange }) {
           label={t(`branding.colors.${name}`)}
           aria-checked={color === value}
           onPress={() => onChange(color)}
-          style={styles.target}
+          style={[styles.target, { flexBasis: isNarrow ? '22%' : '15%' }]}
         >
           <View style={[styles.swatch, { backgroundColor: color, borderColor: colors.borderStrong }]}>
             {color === value ? (
@@ -36,7 +37,6 @@ export function ColorSwatches({ value, onChange }) {
 const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
-    flexBasis: '15%',
     minWidth: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
     alignItems: 'center',

@@ -15,6 +15,7 @@ import { DecimalField, RecordTextField } from '../../components/masterData/Field
 import { OrganisationMark } from '../../components/OrganisationMark';
 import { hexColorSchema, organisationSchema } from '../../domain/masterDataInputs';
 import { useFileUri } from '../../hooks/useFileUri';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useServerData } from '../../hooks/useServerData';
 import { selectOrganisation } from '../../store/selectors';
 
@@ -25,6 +26,7 @@ function BrandCards({ control, organisation }) {
     control,
     name: ['name', 'brandColor', 'brandLogoUrl'],
   });
+  const isNarrow = useIsNarrow();
   const logoUri = useFileUri(logoUrl);
   const name = typedName.trim() || organisation.name;
   const color = hexColorSchema.safeParse(typedColor).data ?? organisation.brandColor;
@@ -35,6 +37,7 @@ function BrandCards({ control, organisation }) {
       <Card title={t('masterData.fields.brandColor')}>
         <ColorSwatches
           value={color}
+          isNarrow={isNarrow}
           onChange={(value) => setValue('brandColor', value, { shouldDirty: true, shouldValidate: true })}
         />
         <RecordTextField

@@ -47,7 +47,6 @@ const ROW_BUILDERS = {
   }),
   membership: (member, { t, formatField }) => ({
     tone: member.supplierId ? 'accent' : 'primary',
-    subtitle: member.email,
     tags: [
       ...member.roles.map((role) => ({
         tone: 'primary',
@@ -102,6 +101,11 @@ export function RecordRow({ entity, record, onPress }) {
       hasChevron
       onPress={onPress}
     >
+      {entity === 'membership' ? (
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          {record.email}
+        </Text>
+      ) : null}
       {tags.length > 0 || record.isPending ? (
         <Row wrap gap="xs" style={styles.tags}>
           {tags.map((tag) => (

@@ -24,16 +24,19 @@ export function useFieldFormat() {
   const formatLanguage = (language) => LANGUAGES[language]?.name ?? language;
   const formatImage = () => t('masterData.values.image');
 
+  function formatWeekdays(weekdays) {
+    const [first, last] = [Math.min(...weekdays), Math.max(...weekdays)];
+    const isRange = weekdays.length > 2 && last - first + 1 === weekdays.length;
+    const names = (isRange ? [first, last] : [...weekdays].sort()).map((weekday) => formatWeekday(weekday));
+    return names.join(isRange ? '–' : ', ');
+  }
+
   const formatsByField = {
     supplierId: (id) => getName('suppliers', id),
     categoryId: (id) => getName('categories', id),
     locationIds: (ids) => ids.map((id) => getName('locations', id)).join(', '),
     roles: (roles) => roles.map((role) => t(`roles.${role}`)).join(', '),
-    deliveryWeekdays: (weekdays) =>
-      [...weekdays]
-        .sort()
-        .map((weekday) => formatWeekday(weekday))
-        .join(', '),
+    deliveryWeekdays: formatWeekdays,
     storageClass: (storageClass) => t(`storageClasses.${storageClass}`),
     type: (type) => t(`masterData.locationTypes.${type}`),
     icon: (icon) => t(`masterData.icons.${icon}`),
