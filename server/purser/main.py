@@ -1,6 +1,7 @@
 """The HTTP application. Serve it with `uvicorn --factory purser.main:create_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -95,4 +96,6 @@ def create_app() -> FastAPI:
         CORSMiddleware, allow_origins=get_settings().cors_origins, allow_methods=["*"], allow_headers=["*"]
     )
     app.add_middleware(RequestLogMiddleware)
+    # The routes and schemas live as long as the process. Each full collection would otherwise traverse them.
+    gc.freeze()
     return app

@@ -1,12 +1,14 @@
 """Makes a database that was restored from a backup safe to serve."""
 
+from typing import get_args
+
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
 from purser.auth.models import SignInCode, TokenFamily
 from purser.organisations.context import lock_organisation
 from purser.organisations.models import Organisation, SyncState
-from purser.organisations.records import DOCUMENT_SERIES, allocate_document_number
+from purser.organisations.records import DocumentSeries, allocate_document_number
 
 
 def prepare_restored_database(session: Session, number_gap: int) -> None:
@@ -18,5 +20,5 @@ def prepare_restored_database(session: Session, number_gap: int) -> None:
     session.execute(delete(SignInCode))
     for org_id in session.scalars(select(Organisation.id)).all():
         context = lock_organisation(session, org_id)
-        for series in DOCUMENT_SERIES:
+        for series in get_args(DocumentSeries):
             allocate_document_number(context, series, step=number_gap)

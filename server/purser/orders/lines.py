@@ -1,13 +1,10 @@
-"""Inserts a new order's lines in one statement. As ORM objects they would double the time under the lock."""
+"""Inserts a new order's lines."""
 
-from dataclasses import dataclass, fields
+from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy import Text, Uuid, bindparam, cast, column, func, insert, select
-from sqlalchemy.dialects.postgresql import JSON
-
+from purser.core.bulk_inserts import build_bulk_insert, insert_rows
 from purser.orders.models import OrderLine
 from purser.organisations.context import TenantContext
 
@@ -37,17 +34,9 @@ class NewLine:
     storage_class: str = "ambient"
 
 
-LINE_RECORDS = (
-    func.json_to_recordset(cast(bindparam("lines_json", type_=Text), JSON))
-    .table_valued(*(column(field.name, OrderLine.__table__.c[field.name].type) for field in fields(NewLine)))
-    .render_derived(with_types=True)
-)
-INSERT_LINES = insert(OrderLine).from_select(
-    ["order_id", *LINE_RECORDS.c.keys()], select(bindparam("order_id", type_=Uuid), LINE_RECORDS)
-)
+INSERT_LINES = build_bulk_insert(OrderLine, NewLine, ["order_id"])
 
 
 def insert_lines(context: TenantContext, order_id: UUID, lines: list[NewLine]) -> None:
     """The order's own row may follow later in the transaction. `Order.lines` loads these on first access."""
-    parameters = {"order_id": order_id, "lines_json": to_json(lines).decode()}
-    context.session.connection().execute(INSERT_LINES, parameters)
+    insert_rows(context.session, INSERT_LINES, lines, order_id=order_id)

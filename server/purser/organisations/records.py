@@ -1,7 +1,7 @@
 """Tenant-scoped access to rows. Another organisation's row is reported as not found."""
 
 from collections.abc import Iterable, Sequence
-from typing import TypeVar
+from typing import Literal, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel, to_snake
@@ -17,7 +17,7 @@ from purser.organisations.models import DocumentCounter, ReplicatedRecord, Tenan
 RecordT = TypeVar("RecordT", bound=TenantRecord)
 
 # The letter before a document number's year. Orders have none.
-DOCUMENT_SERIES = ("", "G", "T", "W", "C")
+DocumentSeries = Literal["", "G", "T", "W", "C"]
 
 INSERT_COUNTER = insert(DocumentCounter)
 INCREMENT_COUNTER = INSERT_COUNTER.on_conflict_do_update(
@@ -111,7 +111,7 @@ def delete_record(context: TenantContext, record: ReplicatedRecord) -> None:
     context.session.delete(record)
 
 
-def allocate_document_number(context: TenantContext, series: str = "", *, step: int = 1) -> str:
+def allocate_document_number(context: TenantContext, series: DocumentSeries = "", *, step: int = 1) -> str:
     """Return the next number of `series` in the current year, such as `2027-0142` or `T2027-0007`."""
     prefix = f"{series}{context.today.year}"
     parameters = {"org_id": context.org_id, "prefix": prefix, "last_number": step}

@@ -1,4 +1,4 @@
-"""Inserts a new receipt's child rows without ORM instances, which would take a third of the request."""
+"""Inserts a new receipt's child rows."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -6,10 +6,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy import JSON, Insert, Text, bindparam, cast, column, func, insert, select
-
-from purser.core.database import Base
+from purser.core.bulk_inserts import build_bulk_insert, insert_rows
 from purser.organisations.context import TenantContext
 from purser.receipts.models import GoodsReceiptLine, Measurement
 
@@ -61,17 +58,8 @@ class MeasurementRow:
     is_deviation: bool
 
 
-def build_json_insert(model: type[Base]) -> Insert:
-    """Insert the objects of the JSON array in the parameter `rows`, whose keys are `model`'s columns."""
-    columns = [column(entry.name, entry.type) for entry in model.__table__.columns]
-    records = func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON)).table_valued(*columns)
-    return insert(model).from_select(
-        [entry.name for entry in columns], select(records.render_derived(with_types=True))
-    )
-
-
-INSERT_LINES = build_json_insert(GoodsReceiptLine)
-INSERT_MEASUREMENTS = build_json_insert(Measurement)
+INSERT_LINES = build_bulk_insert(GoodsReceiptLine, LineRow)
+INSERT_MEASUREMENTS = build_bulk_insert(Measurement, MeasurementRow)
 
 
 def insert_child_rows(
@@ -79,6 +67,5 @@ def insert_child_rows(
 ) -> None:
     """Flush the session first, since the rows refer to the receipt and to its substitutes' order lines."""
     context.session.flush()
-    for statement, rows in ((INSERT_LINES, lines), (INSERT_MEASUREMENTS, measurements)):
-        if rows:
-            context.session.connection().execute(statement, {"rows": to_json(rows).decode()})
+    insert_rows(context.session, INSERT_LINES, lines)
+    insert_rows(context.session, INSERT_MEASUREMENTS, measurements)

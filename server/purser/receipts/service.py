@@ -33,7 +33,6 @@ from purser.receipts.rows import LineRow, MeasurementRow, insert_child_rows
 from purser.receipts.schemas import GoodsReceiptCreate, ReceiptReversalCreate
 from purser.stock.ledger import MovementInput, post_movements
 
-NUMBER_SERIES = "G"
 MAX_BACKDATING_DAYS = 90
 
 ReceiptLines = Sequence[LineRow | GoodsReceiptLine]
@@ -52,7 +51,7 @@ def build_receipt(
 ) -> GoodsReceipt:
     arrived_at = get_arrival_time(context, payload)
     return GoodsReceipt(
-        number=allocate_document_number(context, NUMBER_SERIES),
+        number=allocate_document_number(context, "G"),
         status="posted",
         order_id=order.id,
         order_number=order.number,

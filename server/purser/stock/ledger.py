@@ -11,12 +11,12 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Row, Uuid, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
+from sqlalchemy import Row, any_, bindparam, select
 
 from purser.catalogue.models import Article
 from purser.catalogue.prices import select_price_on
-from purser.core.database import match_ids
+from purser.core.bulk_inserts import build_bulk_insert, insert_rows
+from purser.core.database import IdArray, match_ids
 from purser.core.money import round_money
 from purser.organisations.context import TenantContext, WriteContext
 from purser.organisations.models import TenantRecord
@@ -69,19 +69,6 @@ class LevelState:
 LevelsByLocation = dict[UUID, LevelState]
 
 
-def build_bulk_insert(model: type[TenantRecord], row_type: type, shared_columns: Sequence[str]) -> Insert:
-    """An INSERT with one parameter per name in `shared_columns` and one array per field of `row_type`."""
-    columns = model.__table__.c
-    row_columns = [field.name for field in fields(row_type)]
-    return insert(model).from_select(
-        [*shared_columns, *row_columns],
-        select(
-            *(bindparam(name, type_=columns[name].type) for name in shared_columns),
-            *(func.unnest(bindparam(name, type_=ARRAY(columns[name].type))) for name in row_columns),
-        ),
-    )
-
-
 INSERT_MOVEMENTS = build_bulk_insert(StockMovement, PostedMovement, ("org_id", "by_name", "recorded_at"))
 INSERT_LEVELS = build_bulk_insert(StockLevel, LevelState, ("org_id", "sync_version", "updated_at"))
 UPSERT_LEVELS = INSERT_LEVELS.on_conflict_do_update(
@@ -91,18 +78,13 @@ UPSERT_LEVELS = INSERT_LEVELS.on_conflict_do_update(
         for name in ("quantity", "average_cost", "counted_at", "sync_version", "updated_at")
     },
 )
-ARTICLE_IDS = any_(bindparam("article_ids", type_=ARRAY(Uuid)))
+ARTICLE_IDS = any_(bindparam("article_ids", type_=IdArray))
 SELECT_LEVELS = select(*(getattr(StockLevel, field.name) for field in fields(LevelState))).where(
     StockLevel.org_id == bindparam("org_id"), StockLevel.article_id == ARTICLE_IDS
 )
 SELECT_PACK_PRICES = select(Article.id, select_price_on(bindparam("today")), Article.pieces_per_pack).where(
     Article.id == ARTICLE_IDS
 )
-
-
-def transpose_rows(rows: Sequence[Any]) -> dict[str, list[Any]]:
-    """Return one list of values per field of the dataclass instances in `rows`."""
-    return {field.name: [getattr(row, field.name) for row in rows] for field in fields(rows[0])}
 
 
 def load_levels(context: TenantContext, article_ids: Collection[UUID]) -> dict[UUID, LevelsByLocation]:
@@ -215,16 +197,12 @@ class Posting:
 
     def save(self) -> None:
         context = self.context
-        connection = context.session.connection()
-        connection.execute(
-            UPSERT_LEVELS,
-            {"org_id": context.org_id, "sync_version": context.sync_version, "updated_at": context.now}
-            | transpose_rows(list(self.changed_levels.values())),
-        )
-        connection.execute(
-            INSERT_MOVEMENTS,
-            {"org_id": context.org_id, "by_name": context.member.display_name, "recorded_at": context.now}
-            | transpose_rows(self.movements),
+        levels = list(self.changed_levels.values())
+        level_values = {"sync_version": context.sync_version, "updated_at": context.now}
+        insert_rows(context.session, UPSERT_LEVELS, levels, org_id=context.org_id, **level_values)
+        movement_values = {"by_name": context.member.display_name, "recorded_at": context.now}
+        insert_rows(
+            context.session, INSERT_MOVEMENTS, self.movements, org_id=context.org_id, **movement_values
         )
 
 

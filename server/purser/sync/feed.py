@@ -4,6 +4,7 @@ A pass delivers every visible document with `since < sync_version <= upper`, col
 bounded pages. A document that changes during the pass gets a version above `upper`, and the next pass has it.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from typing import Annotated, Any
@@ -11,7 +12,7 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic.alias_generators import to_snake
-from sqlalchemy import ColumnElement, bindparam, exists, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Row, bindparam, exists, func, or_, select, tuple_
 
 from purser.catalogue.models import Article
 from purser.catalogue.resources import ARTICLES
@@ -98,7 +99,7 @@ def list_changed_source_indexes(context: MemberContext, position: FeedPosition) 
 
 def query_keys(
     context: MemberContext, source: Collection, position: FeedPosition, limit: int
-) -> list[tuple[int, UUID]]:
+) -> Sequence[Row[int, UUID]]:
     """Return `(sync_version, id)` of the next documents of `source` in this pass."""
     model = source.model
     statement = select(model.sync_version, model.id).where(
@@ -118,9 +119,7 @@ def query_keys(
         statement = statement.order_by(model.sync_version, model.id)
         if position.last_key:
             statement = statement.where(tuple_(model.sync_version, model.id) > position.last_key)
-    return [
-        (version, row_id) for version, row_id in context.session.connection().execute(statement.limit(limit))
-    ]
+    return context.session.connection().execute(statement.limit(limit)).all()
 
 
 def read_documents(context: MemberContext, position: FeedPosition) -> tuple[dict[str, Any], FeedPosition]:
@@ -136,7 +135,7 @@ def read_documents(context: MemberContext, position: FeedPosition) -> tuple[dict
         if keys:
             documents[to_snake(source.name)] = source.load_documents(context, [row_id for _, row_id in keys])
         if len(keys) == limit:
-            return documents, replace(position, last_key=keys[-1])
+            return documents, replace(position, last_key=(keys[-1].sync_version, keys[-1].id))
         free_share -= len(keys) / source.page_size
     return documents, build_position(context, since=position.upper or 0)
 
