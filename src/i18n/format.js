@@ -47,8 +47,8 @@ function createDateFormats(language, timeZone, today, t) {
 
   /** `style` is 'short', 'medium' or 'long'. Adds the year unless it is the current one. */
   function formatDate(date, style = 'short') {
-    const year = date.slice(0, 4);
-    return year === today.slice(0, 4) ? formatPattern(date, style) : `${formatPattern(date, style)} ${year}`;
+    if (date.slice(0, 4) === today.slice(0, 4)) return formatPattern(date, style);
+    return formatPattern(date, datePatterns[`${style}WithYear`] ?? `${datePatterns[style]} yyyy`);
   }
 
   const formatDay = (date, style) => dayNames[date] ?? formatDate(date, style);

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createI18n } from './index';
 import { LANGUAGES } from './languages';
+import permissionTexts from './permissionTexts.json';
 import openApi from '../../server/openapi.json';
 
 const SOURCE_DIRECTORY = path.resolve('src');
@@ -16,7 +18,16 @@ function flattenTexts(tree, prefix = '') {
 const listTexts = (language) => LANGUAGES[language].bundles.flatMap((bundle) => flattenTexts(bundle));
 const listKeys = (language) =>
   [...new Set(listTexts(language).map(([key]) => key.replace(PLURAL_SUFFIX, '')))].sort();
-const listPlaceholders = (text) => [...new Set(text.match(/(?<=\{\{)(?!count\b)\w+/g))].sort();
+const listPluralKeys = (language) =>
+  listTexts(language)
+    .map(([key]) => key)
+    .filter((key) => PLURAL_SUFFIX.test(key));
+
+/** Returns each placeholder with its format. A singular may leave out the count, as in "Order saved". */
+function listPlaceholders(key, text) {
+  const placeholders = [...new Set(text.match(/(?<=\{\{).*?(?=\}\})/g))].sort();
+  return key.endsWith('_one') ? placeholders.filter((name) => !/^count\b/.test(name)) : placeholders;
+}
 
 const englishKeys = listKeys('en');
 const source = readdirSync(SOURCE_DIRECTORY, { recursive: true })
@@ -47,12 +58,6 @@ it('has no text that the code does not use', () => {
   expect(englishKeys.filter((key) => !isUsed(key))).toEqual([]);
 });
 
-it('defines each key once', () => {
-  const keys = listTexts('en').map(([key]) => key);
-
-  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
-});
-
 it('has a text for every error code of the server', () => {
   const codes = openApi.components.schemas.Problem.properties.code.enum;
 
@@ -69,6 +74,32 @@ it('has a title for every change that the app queues', () => {
   ).toEqual([]);
 });
 
+describe.each(Object.keys(LANGUAGES))('%s', (language) => {
+  it('defines each key once', () => {
+    const keys = listTexts(language).map(([key]) => key);
+
+    expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+  });
+
+  it('has no empty text', () => {
+    expect(listTexts(language).filter(([, text]) => !text.trim())).toEqual([]);
+  });
+
+  it('has every plural form that its rules can select', () => {
+    const i18n = createI18n(language);
+    const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+    const requiredKeys = [...listPluralKeys('en'), ...listPluralKeys(language)].flatMap((key) =>
+      pluralCategories.map((category) => key.replace(PLURAL_SUFFIX, `_${category}`)),
+    );
+
+    expect(requiredKeys.filter((key) => !i18n.getResource(language, 'translation', key))).toEqual([]);
+  });
+
+  it('has the texts of the permission prompts', () => {
+    expect(Object.keys(permissionTexts[language])).toEqual(Object.keys(permissionTexts.en));
+  });
+});
+
 describe.each(Object.keys(LANGUAGES).filter((language) => language !== 'en'))('%s', (language) => {
   it('has the same keys as English', () => {
     expect(listKeys(language)).toEqual(englishKeys);
@@ -77,8 +108,15 @@ describe.each(Object.keys(LANGUAGES).filter((language) => language !== 'en'))('%
   it('has the same placeholders as English', () => {
     const englishTexts = Object.fromEntries(listTexts('en'));
     const isDifferent = ([key, text]) =>
-      englishTexts[key] && String(listPlaceholders(text)) !== String(listPlaceholders(englishTexts[key]));
+      englishTexts[key] &&
+      String(listPlaceholders(key, text)) !== String(listPlaceholders(key, englishTexts[key]));
 
     expect(listTexts(language).filter(isDifferent)).toEqual([]);
   });
+});
+
+it('has a no-break space before French double punctuation and inside guillemets', () => {
+  const wrongSpacing = /[^\u00a0][;?!%»]|[^\u00a0]:(\s|$)|«[^\u00a0]/;
+
+  expect(listTexts('fr').filter(([, text]) => wrongSpacing.test(text))).toEqual([]);
 });

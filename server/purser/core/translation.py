@@ -14,6 +14,8 @@ from purser.core.money import get_decimal_places
 
 PACKAGE_DIRECTORY = Path(__file__).parent.parent
 BABEL_LOCALES = {"en": "en_GB"}
+# French groups digits with U+202F, which the PDF font lacks.
+NARROW_SPACE_REPLACEMENT = str.maketrans("\N{NARROW NO-BREAK SPACE}", "\N{NO-BREAK SPACE}")
 
 
 @cache
@@ -40,13 +42,15 @@ class Translator:
         return babel.dates.format_date(value, "full", self.locale)
 
     def format_number(self, value: Decimal) -> str:
-        return babel.numbers.format_decimal(value, locale=self.locale, decimal_quantization=False)
+        text = babel.numbers.format_decimal(value, locale=self.locale, decimal_quantization=False)
+        return text.translate(NARROW_SPACE_REPLACEMENT)
 
     def format_money(self, amount: Decimal, currency: str) -> str:
         """Format with the currency's decimals, and with more where a unit price has them."""
         standard_pattern = babel.Locale.parse(self.locale).currency_formats["standard"].pattern
         decimals = "0" * get_decimal_places(currency)
         pattern = standard_pattern.replace(".00", f".{decimals}" if decimals else "")
-        return babel.numbers.format_currency(
+        text = babel.numbers.format_currency(
             amount, currency, pattern, self.locale, currency_digits=False, decimal_quantization=False
         )
+        return text.translate(NARROW_SPACE_REPLACEMENT)
