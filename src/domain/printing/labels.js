@@ -7,6 +7,8 @@ import { createDecimalSchema } from '../inputs';
 
 export const MAX_LABEL_COUNT = 1000;
 const MAX_COPY_COUNT = 99;
+/** Encoding one QR code takes about 5 ms on Hermes. */
+const CODES_PER_TASK = 10;
 const INTERNAL_CODE_PREFIX = 'PU-';
 /** The white border that ISO 18004 requires around a QR code, in modules. */
 const QUIET_ZONE_MODULES = 4;
@@ -98,12 +100,19 @@ function buildCss(format) {
     .label p { -webkit-line-clamp: 1; margin-top: 0.6mm; }`;
 }
 
+/** Maps each code to its SVG. Yields to the event loop between batches, so that the screen stays responsive. */
+async function drawCodes(codes) {
+  const drawings = new Map();
+  for (const code of codes) {
+    drawings.set(code, trustMarkup(await QRCode.toString(code, { type: 'svg', margin: QUIET_ZONE_MODULES })));
+    if (drawings.size % CODES_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve));
+  }
+  return drawings;
+}
+
 /** `labels` are `{ code, name, pack, copyCount }`. The other options are those of `buildPrintJob`. */
 export async function buildLabelJob(labels, { format, skipCount, ...jobOptions }) {
-  const drawings = new Map();
-  for (const { code } of labels) {
-    drawings.set(code, trustMarkup(await QRCode.toString(code, { type: 'svg', margin: QUIET_ZONE_MODULES })));
-  }
+  const drawings = await drawCodes(labels.map((label) => label.code));
 
   function renderLabel(label, positionIndex) {
     if (!label) return null;
