@@ -18,6 +18,8 @@ export const fakeFiles = {
     return fakeFiles.findFile(path);
   },
 
+  deleteFile: (path) => blobs.removeItem(path),
+
   readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
 
   copyFile: async (sourceUri, path) => blobs.setItem(path, await readBlob(sourceUri)),

@@ -27,6 +27,11 @@ export const files = {
 
   writeFile: (path, content) => writeContent(getDocumentFile(path), content),
 
+  async deleteFile(path) {
+    const file = getDocumentFile(path);
+    if (file.exists) file.delete();
+  },
+
   readBytes: (uri) => new File(uri).bytes(),
 
   async copyFile(sourceUri, path) {

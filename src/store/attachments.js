@@ -1,6 +1,8 @@
+import { selectChanges } from './selectors';
 import { buildFileName } from './sharing';
-import { keepFile } from './sync/queueThunks';
+import { getFileId, keepFile } from './sync/queueThunks';
 import { resolveFileUri } from './sync/serverData';
+import { getLocalFilePath } from './sync/uploads';
 
 const MAX_UPLOAD_MEGABYTES = 25;
 const EXTENSIONS = {
@@ -28,6 +30,20 @@ export const pickAndKeepFile =
     if (!file) return null;
     requireUploadSize(file);
     return { url: await dispatch(keepFile(file.uri)), mimeType: file.mimeType };
+  };
+
+/** Deletes the phone's copies of `urls`, except those whose upload is in the queue. Never rejects. */
+export const deleteKeptFiles =
+  (urls) =>
+  (_dispatch, getState, { services, workspace }) => {
+    const queuedIds = new Set(selectChanges(getState()).map((change) => change.docId));
+    const fileIds = urls.map(getFileId).filter((id) => !queuedIds.has(id));
+    // A file that cannot be deleted costs only storage space.
+    return Promise.all(
+      fileIds.map((id) =>
+        services.files.deleteFile(getLocalFilePath(workspace.membershipId, id)).catch(() => {}),
+      ),
+    );
   };
 
 /** Opens the share sheet with an attached file, which is downloaded unless the phone has it. */

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { shareAttachment } from './attachments';
+import { deleteKeptFiles, shareAttachment } from './attachments';
 import { selectOpenOrders } from './orders';
 import { selectDocument, selectDocumentGetter, selectDocuments, selectOwnLocations } from './selectors';
 import { findUnusedNoteNumber } from '../domain/deliveries';
@@ -64,7 +64,7 @@ export const selectDraftLines = createSelector(
   (draft, order, getDocument) => (order ? evaluateDraftLines(draft, order, getDocument) : NO_ITEMS),
 );
 
-/** `update(draft)` returns the new draft; undefined discards it. */
+/** `update(draft)` returns the new draft. */
 export const updateReceiptDraft = (orderId, update) => (dispatch, getState) =>
   dispatch(saveDraft(buildDraftKey(orderId), update(selectReceiptDraft(getState(), orderId))));
 
@@ -72,6 +72,18 @@ export const setDraftFields = (orderId, fields) =>
   updateReceiptDraft(orderId, (draft) => ({ ...draft, ...fields }));
 
 export const replaceReceiptDraft = (orderId, draft) => saveDraft(buildDraftKey(orderId), draft);
+
+export const removeDraftPhoto = (orderId, url) => async (dispatch, getState) => {
+  const photoUrls = selectReceiptDraft(getState(), orderId).photoUrls.filter((other) => other !== url);
+  await dispatch(setDraftFields(orderId, { photoUrls }));
+  await dispatch(deleteKeptFiles([url]));
+};
+
+export const discardReceiptDraft = (orderId) => async (dispatch, getState) => {
+  const { photoUrls } = selectReceiptDraft(getState(), orderId);
+  await dispatch(replaceReceiptDraft(orderId, undefined));
+  await dispatch(deleteKeptFiles(photoUrls));
+};
 
 /** Queues the draft with its photos in one write. A second call with the same `receiptId` queues nothing. */
 export const confirmReceipt =

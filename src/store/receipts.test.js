@@ -2,6 +2,8 @@ import { setCartQuantity, submitCart } from './cart';
 import {
   confirmReceipt,
   copyReversedReceipt,
+  discardReceiptDraft,
+  removeDraftPhoto,
   reopenRefusedReceipt,
   reverseReceipt,
   selectDraftLines,
@@ -12,6 +14,7 @@ import {
   updateReceiptDraft,
 } from './receipts';
 import { selectDocument, selectDocuments, selectPendingCount, selectRefusedChanges } from './selectors';
+import { buildUploadChange, enqueueChanges, getFileId, keepFile } from './sync/queueThunks';
 import { startSignedInPhone } from '../../test/testPhone';
 import { updateDraftLine } from '../domain/receiptDraft';
 
@@ -116,4 +119,36 @@ it('turns a refused receipt back into a draft with its original time', async () 
     lines: [SHORT_LINE],
   });
   expect([phone.select(selectRefusedChanges), listStock()]).toEqual([[], []]);
+});
+
+describe("a draft's photo", () => {
+  let url;
+  let deletedIds;
+
+  beforeEach(async () => {
+    deletedIds = [];
+    phone.services.files.deleteFile = async (path) => deletedIds.push(getFileId(path));
+    url = await phone.dispatch(keepFile(await phone.services.files.writeFile('picked', 'photo')));
+    await phone.dispatch(setDraftFields(orderId, { photoUrls: [url] }));
+  });
+
+  it('is deleted from the phone when it is removed', async () => {
+    await phone.dispatch(removeDraftPhoto(orderId, url));
+
+    expect([phone.select(selectStoredDraft, orderId).photoUrls, deletedIds]).toEqual([[], [getFileId(url)]]);
+  });
+
+  it('is deleted from the phone with its draft', async () => {
+    await phone.dispatch(discardReceiptDraft(orderId));
+
+    expect(deletedIds).toEqual([getFileId(url)]);
+  });
+
+  it('stays on the phone while an earlier receipt waits to upload it', async () => {
+    await phone.dispatch(enqueueChanges(buildUploadChange(url)));
+
+    await phone.dispatch(removeDraftPhoto(orderId, url));
+
+    expect(deletedIds).toEqual([]);
+  });
 });

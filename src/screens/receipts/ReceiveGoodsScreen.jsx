@@ -11,7 +11,7 @@ import { ReceiptExtras } from './ReceiptExtras';
 import { ReceiptFooter } from './ReceiptFooter';
 import { IconButton } from '../../components/Button';
 import { CardList } from '../../components/CardList';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmSheet, DiscardSheet } from '../../components/ConfirmSheet';
 import { useFeedback } from '../../components/Feedback';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
@@ -32,6 +32,8 @@ import { useProbeConnection } from '../../hooks/useProbe';
 import { useFormat } from '../../i18n/format';
 import {
   confirmReceipt,
+  discardReceiptDraft,
+  removeDraftPhoto,
   replaceReceiptDraft,
   selectDraftLines,
   selectReceiptDraft,
@@ -92,9 +94,16 @@ function ReceiptForm({ order, navigation, route }) {
 
   const setFields = (fields) => runAction(setDraftFields(order.id, fields));
   const changeDraft = (update, options) => runAction(updateReceiptDraft(order.id, update), options);
-  const changeUndoably = (update, message) =>
-    changeDraft(update, { message, haptic: 'selection', undo: replaceReceiptDraft(order.id, draft) });
-  const discardDraft = () => changeUndoably(() => undefined, t('receipts.discarded'));
+  const removeLine = (key) =>
+    changeDraft((current) => removeDraftLine(current, key), {
+      message: t('receipts.lineRemoved'),
+      haptic: 'selection',
+      undo: replaceReceiptDraft(order.id, draft),
+    });
+  const removePhoto = (url) =>
+    runAction(removeDraftPhoto(order.id, url), { message: t('receipts.photoRemoved'), haptic: 'selection' });
+  const discardDraft = () =>
+    runAction(discardReceiptDraft(order.id), { message: t('receipts.discarded'), haptic: 'selection' });
   const { openPicker, pickerSheet } = useFilePicker({
     title: t('receipts.addPhoto'),
     onPick: ({ url }) => changeDraft((current) => ({ ...current, photoUrls: [...current.photoUrls, url] })),
@@ -139,7 +148,7 @@ function ReceiptForm({ order, navigation, route }) {
         key={key}
         line={line}
         onChange={(fields) => changeLine(key, fields)}
-        onRemove={() => changeUndoably((current) => removeDraftLine(current, key), t('receipts.lineRemoved'))}
+        onRemove={() => removeLine(key)}
         onClose={() => {
           checkLine(key, true);
           openLine(null);
@@ -194,18 +203,7 @@ function ReceiptForm({ order, navigation, route }) {
             {order.closedAt && !isOutdated ? (
               <Notice icon="archive-outline" message={t('errors.order_not_open', { number: order.number })} />
             ) : null}
-            <PhotoStrip
-              urls={draft.photoUrls}
-              onRemove={(url) =>
-                changeUndoably(
-                  (current) => ({
-                    ...current,
-                    photoUrls: current.photoUrls.filter((other) => other !== url),
-                  }),
-                  t('receipts.photoRemoved'),
-                )
-              }
-            />
+            <PhotoStrip urls={draft.photoUrls} onRemove={removePhoto} />
             {lines.some((line) => needsCooling(line.item)) ? <ProbeBar /> : null}
           </>
         }
@@ -216,11 +214,12 @@ function ReceiptForm({ order, navigation, route }) {
             lines={lines}
             onChange={setFields}
             onOpenLine={openLine}
-            onDiscard={isStarted ? discardDraft : undefined}
+            onDiscard={isStarted ? () => setOpenSheet('discard') : undefined}
           />
         }
       />
       {pickerSheet}
+      {openSheet === 'discard' ? <DiscardSheet onDiscard={discardDraft} onClose={closeSheet} /> : null}
       {openSheet === 'outdated' ? (
         <OutdatedSheet
           order={order}
