@@ -110,7 +110,7 @@ test('two phones count one location offline, and their quantities add', async ({
     await phone.scan(BUTTER_CODE);
   }
   await first.findControl('Quantity of Butter: 1').click({ delay: 700 });
-  await first.fill('Quantity', '5');
+  await first.fill('Quantity, pieces', '5');
   await first.tap('Done');
   await presentCode(second, BUTTER_CODE);
   await expectQuantity(second, 'Butter', 2);
@@ -171,8 +171,8 @@ test('a new hotel enters its opening stock by list, offline, with hidden expecte
   await phone.tap('Add an article');
   await phone.search('tonic');
   await phone.tapRow('Tonic water');
-  await phone.fill('Cases', '2');
-  await phone.fill('Loose pieces', '3');
+  await phone.fill('Quantity, cases', '2');
+  await phone.fill('Quantity, pieces', '3');
   await phone.tap('Done');
   await phone.expectText('2 cases + 3');
   await submitCount(phone);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { presentCode } from './support/counting';
 import { expect, test } from './support/fixtures';
 import { APPROVER, REQUESTER, STOREKEEPER } from './support/hotel';
 
@@ -29,6 +30,12 @@ async function setUpStock({ admin, location, createArticle, submitOrder }) {
   }
 
   return { bar, tonic, getQuantities };
+}
+
+async function openForm(phone, actionLabel) {
+  await phone.openTab('Stock');
+  await phone.tap('Refill, transfer or write off');
+  await phone.tapRow(actionLabel);
 }
 
 test('a storekeeper sets a minimum and writes off waste offline', async ({ hotel, openPhone }) => {
@@ -81,6 +88,75 @@ test('one tap fills the cart to par, less what is on order', async ({ hotel, ope
   await expect(phone.findControl('Quantity of Tonic water: 5')).toBeVisible();
 });
 
+test('a storekeeper books what is missing from the shelf as consumption', async ({ hotel, openPhone }) => {
+  const { tonic, getQuantities } = await setUpStock(hotel);
+  await hotel.admin.post('/stock-thresholds', {
+    articleId: tonic.id,
+    locationId: hotel.location.id,
+    minQuantity: '48',
+    parQuantity: '90',
+  });
+  const phone = await openPhone(STOREKEEPER);
+  await phone.tap('Low stock: 1');
+  await phone.tap('Check on hand');
+
+  await phone.tap('Decrease Tonic water');
+  await phone.tap('Book 1 difference as consumption');
+
+  await expect.poll(getQuantities).toEqual([24, 0]);
+  expect(await hotel.admin.listItems('/write-offs')).toMatchObject([{ reason: 'consumption' }]);
+  await phone.expectNoText('Book 1 difference as consumption');
+});
+
+test('a transfer from an order list survives a restart, and is gone once it is requested', async ({
+  hotel,
+  openPhone,
+}) => {
+  const { tonic } = await setUpStock(hotel);
+  const lines = [{ articleId: tonic.id, quantity: '2' }];
+  await hotel.admin.post('/order-lists', { name: 'Bar refill', shared: true, lines });
+  const phone = await openPhone(STOREKEEPER);
+  await openForm(phone, 'Request transfer');
+  await phone.tap('To: Not chosen');
+  await phone.tap('Lobby bar', 'radio');
+  await phone.tap('List');
+  await phone.tapRow('Bar refill', 'radio');
+  await phone.expectText('2 cases');
+
+  await phone.page.reload();
+  await openForm(phone, 'Request transfer');
+  await phone.tap('Request transfer');
+
+  await expect
+    .poll(() => hotel.admin.listItems('/transfers'))
+    .toMatchObject([{ toLocationName: 'Lobby bar', lines: [{ articleId: tonic.id, qty: '24' }] }]);
+  await phone.tap('Back');
+  await openForm(phone, 'Request transfer');
+  await phone.expectText(phone.t('stock.lines.empty'));
+});
+
+test('a scanned write-off survives a restart, and is gone once it is discarded', async ({
+  hotel,
+  openPhone,
+}) => {
+  await setUpStock(hotel);
+  const phone = await openPhone(STOREKEEPER);
+  await openForm(phone, 'Write off');
+  await phone.tap('Scan');
+  await presentCode(phone, TONIC_BARCODE);
+  await presentCode(phone, TONIC_BARCODE);
+  await phone.tap('Done');
+
+  await phone.page.reload();
+  await openForm(phone, 'Write off');
+  await phone.expectText('2 pieces');
+
+  await phone.tap('Back');
+  await phone.tap('Discard');
+  await openForm(phone, 'Write off');
+  await phone.expectText(phone.t('stock.lines.empty'));
+});
+
 test('the catalogue filters by stock, and an article shows its own', async ({ hotel, openPhone }) => {
   await setUpStock(hotel);
   const phone = await openPhone(REQUESTER);
@@ -97,13 +173,10 @@ test('the catalogue filters by stock, and an article shows its own', async ({ ho
 test('a scanned transfer is approved, and booked as it was moved', async ({ hotel, openPhone }) => {
   const { getQuantities } = await setUpStock(hotel);
   const [storekeeper, approver] = [await openPhone(STOREKEEPER), await openPhone(APPROVER)];
-  await storekeeper.openTab('Stock');
-  await storekeeper.tap('Refill, transfer or write off');
-  await storekeeper.tapRow('Request transfer');
+  await openForm(storekeeper, 'Request transfer');
   await storekeeper.tap('To: Not chosen');
   await storekeeper.tap('Lobby bar', 'radio');
   await storekeeper.tap('Scan');
-  await storekeeper.scan(TONIC_BARCODE);
   await storekeeper.scan(TONIC_BARCODE);
   await storekeeper.tap('Increase Tonic water');
   await storekeeper.tap('Back');

@@ -36,8 +36,8 @@ test('counting', async ({ server, openPhone, capture }) => {
   await capture(phone, 'count-list');
   await phone.search(articles[0].name);
   await phone.tapRow(articles[0].name);
-  await phone.fill(t('inventory.quantity.cases'), '2');
-  await phone.fill(t('inventory.quantity.loose'), '3');
+  await phone.fill(`${t('quantity.label')}, ${t('stock.units.cases')}`, '2');
+  await phone.fill(`${t('quantity.label')}, ${t('stock.units.pieces')}`, '3');
   await capture(phone, 'count-quantity');
   await phone.tap(t('actions.close'));
 
@@ -106,7 +106,7 @@ test('a recount with late entries', async ({ hotel, openPhone, capture }) => {
   await phone.openFromMore(t('menu.counts'));
   await phone.tapRow('Main store');
   await phone.tapRow(article.name);
-  await phone.fill(t('inventory.quantity.cases'), '2');
+  await phone.fill(`${t('quantity.label')}, ${t('stock.units.cases')}`, '2');
   await capture(phone, 'count-quantity-colleague');
   await phone.tap(t('actions.done'));
   await hotel.admin.post('/count-submissions', { countId: count.id });

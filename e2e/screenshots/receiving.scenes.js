@@ -36,6 +36,10 @@ test('deliveries', async ({ openPhone, capture }) => {
   await capture(phone, 'delivery-scan-unknown');
   await phone.tapRow('Gartenland', 'radio');
   await capture(phone, 'receive-goods');
+  await phone.tap(t('receipts.scanArticle'));
+  await capture(phone, 'receipt-scan');
+  await phone.tap(t('scan.typeCode'));
+  await capture(phone, 'receipt-scan-type-code');
 });
 
 test('receipt with a probe and deviations', async ({ hotel, openPhone, capture }) => {

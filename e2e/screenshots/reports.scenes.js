@@ -55,6 +55,10 @@ test('stock reports', async ({ openPhone, capture }) => {
   await capture(phone, 'stock-value');
   await phone.tapRow(t('stockReports.value.asOf'));
   await capture(phone, 'stock-value-date');
+  await phone.tapRow(t('stockReports.value.otherDate'), 'radio');
+  await capture(phone, 'stock-value-other-date');
+  await phone.tap(t('actions.close'));
+  await phone.tapRow(t('stockReports.value.asOf'));
   await phone.tapRow(t('stockReports.value.monthEnd'), 'radio');
   await phone.tapRow('Main store,');
   await phone.expectText(t('transactions.others'));

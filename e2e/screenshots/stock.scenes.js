@@ -66,15 +66,22 @@ test('fill to par and a transfer request', async ({ server, openPhone, capture }
   await capture(phone, 'fill-to-par');
   await phone.tap(t('transfers.action'));
   await capture(phone, 'transfer-form');
+  await phone.tap(t('stock.lines.list'));
+  await capture(phone, 'transfer-order-list');
+  await phone.tap(t('actions.close'));
   await phone.tap(t('actions.search'));
   await capture(phone, 'transfer-search');
   await phone.tap(t('actions.done'));
   await phone.tap(t('menu.scan'));
   await phone.scan(article.barcodes[0]);
   await capture(phone, 'transfer-scan');
+  await phone.scan('4006381333931');
+  await capture(phone, 'transfer-scan-unknown');
   await phone.tap(t('actions.done'));
   await phone.tap(t('transfers.request'));
   await capture(phone, 'transfer-requested');
+  await phone.tap(t('transfers.cancel'));
+  await capture(phone, 'transfer-cancel');
 });
 
 test('deciding and booking transfers', async ({ openPhone, capture }) => {

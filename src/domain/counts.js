@@ -2,13 +2,11 @@
 import Big from 'big.js';
 
 import { roundMoney, sumMoney } from './money';
-import { findUnitPrice } from './prices';
-import { QUANTITY_DECIMALS } from './quantity';
 import { hasRole } from './roles';
+import { getPieceCost, getSortKey } from './stock';
 import { buildLevelId } from './stockLevels';
 import { sortBy } from '../utils/collections';
 import { memoizeByObject } from '../utils/memoize';
-import { normaliseSearchText } from '../utils/text';
 
 /**
  * @typedef {import('../api/schema').components['schemas']['InventoryCountDocument']} Count
@@ -30,11 +28,6 @@ import { normaliseSearchText } from '../utils/text';
  * @property {string} currency
  * @property {string} today
  */
-
-export const MAX_COUNTED_PIECES = 9_999_999;
-
-/** Cached, because `localeCompare` is a native call per comparison on Hermes. */
-export const getSortKey = memoizeByObject((article) => normaliseSearchText(article.name));
 
 export function isCountEditable(count) {
   return count.status === 'open' || count.status === 'counting';
@@ -71,23 +64,20 @@ export function findTally(getDocument, count, articleId) {
   return isCountedTally(count, tally) ? tally : undefined;
 }
 
-export function findSubtotal(tally, userId, round) {
-  return tally?.subtotals.find((subtotal) => subtotal.userId === userId && subtotal.round === round);
+/** Each phone of a user has its own subtotal, so that two phones on one login add up. */
+export function isSameSubtotal(subtotal, { userId, deviceId, round }) {
+  return subtotal.userId === userId && (subtotal.deviceId ?? null) === deviceId && subtotal.round === round;
 }
 
-/** Converts a `quantity` in the article's base unit, such as kg, to pieces. */
-export function convertToPieces(quantity, { packSize, piecesPerPack }) {
-  return Big(quantity).times(piecesPerPack).div(packSize).round(QUANTITY_DECIMALS).toFixed();
-}
-
-export function convertToBaseUnits(pieces, { packSize, piecesPerPack }) {
-  return Big(pieces).times(packSize).div(piecesPerPack).round(QUANTITY_DECIMALS).toFixed();
-}
-
-/** The pieces that one presentation of a code adds. Goods sold by weight add the weight in their code. */
-export function getScannedPieces({ article, pieceCount }, { netWeightKg }) {
-  const isWeighed = netWeightKg && article.soldByWeight && article.unit === 'kg';
-  return isWeighed ? convertToPieces(netWeightKg, article) : String(pieceCount);
+/** Keeps only the first entry of each count, so that a count's scans are one pending change to the user. */
+export function collapseCountEntries(changes) {
+  const countIds = new Set();
+  return changes.filter(({ entity, payload }) => {
+    if (entity !== 'countEntry') return true;
+    const isFirst = !countIds.has(payload.countId);
+    countIds.add(payload.countId);
+    return isFirst;
+  });
 }
 
 /** The ids of the articles that the location keeps, within the count's categories. */
@@ -102,12 +92,6 @@ export function listStockedArticleIds(count, stockLevels, getDocument) {
       );
     })
     .map((level) => level.articleId);
-}
-
-function calculatePiecePrice(article, today) {
-  return Big(findUnitPrice(article.prices, today) ?? 0)
-    .div(article.piecesPerPack)
-    .toFixed();
 }
 
 /** The same form as the lines of a submitted count's document. */
@@ -128,7 +112,7 @@ function listUnsubmittedLines(count, { getDocument, stockLevels, tallies, today 
       articleId,
       expected: tally?.expected ?? level?.quantity ?? '0',
       counted: tally ? sumSubtotals(tally.subtotals) : null,
-      unitCost: level?.averageCost ?? (article ? calculatePiecePrice(article, today) : '0'),
+      unitCost: getPieceCost(level, article, today),
     };
   });
 }

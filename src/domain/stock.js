@@ -1,17 +1,19 @@
 // Rules of stock levels and of the documents that move stock. Quantities are decimal strings, in pieces.
 import Big from 'big.js';
-import { z } from 'zod';
 
-import { allowEmpty, nonNegativeQuantitySchema } from './inputs';
 import { roundMoney } from './money';
 import { calculateOutstandingQuantity } from './orders';
 import { findUnitPrice } from './prices';
-import { MAX_QUANTITY, QUANTITY_DECIMALS } from './quantity';
+import { MAX_QUANTITY } from './quantity';
 import { coversLocation, hasRole } from './roles';
-import { buildLevelId, getStockLevel, splitPieces } from './stockLevels';
+import { buildLevelId, getStockLevel, MAX_PIECE_QUANTITY } from './stockLevels';
+import { memoizeByObject } from '../utils/memoize';
+import { normaliseSearchText } from '../utils/text';
 
 export const MAX_STOCK_LINE_COUNT = 500;
-const MAX_PIECE_QUANTITY = 9_999_999;
+
+/** Cached, because `localeCompare` is a native call per comparison on Hermes. */
+export const getSortKey = memoizeByObject((article) => normaliseSearchText(article.name));
 
 /** An admin sees every location, whatever its `locationIds`. */
 export function seesLocation(membership, locationId) {
@@ -41,7 +43,7 @@ export function isLevelInUse(level) {
 
 /** The average cost per piece, or today's price per piece until the server has set an average. */
 export function getPieceCost(level, article, today) {
-  if (level.averageCost !== null) return level.averageCost;
+  if (level?.averageCost) return level.averageCost;
   const unitPrice = article && findUnitPrice(article.prices, today);
   return unitPrice ? Big(unitPrice).div(article.piecesPerPack).round(8).toFixed() : '0';
 }
@@ -53,7 +55,7 @@ export function calculateStockValue(quantity, pieceCost, currency) {
 /** Turns an `{ articleId, qty }` input into a document line, valued at the cost at `locationId`. */
 export function buildStockLine({ articleId, qty }, { getDocument, locationId, currency, today }) {
   const article = getDocument('articles', articleId);
-  const level = locationId ? getStockLevel(getDocument, articleId, locationId) : { averageCost: null };
+  const level = locationId ? getStockLevel(getDocument, articleId, locationId) : undefined;
   const pieceCost = getPieceCost(level, article, today);
   return {
     articleId,
@@ -141,47 +143,4 @@ export function suggestSourceLocation(locations, destinationId, articleIds, getD
     .map((location) => ({ location, score: calculateScore(location) }))
     .sort((first, second) => second.score - first.score);
   return best?.score === next?.score ? undefined : best.location;
-}
-
-/**
- * Splits `quantity` into the two fields of a form. `packs` is used only for an article with several pieces
- * per pack, and `pieces` holds the weight of one that is sold by weight. A zero part stays empty.
- */
-export function splitStockInput(quantity, { piecesPerPack, packSize, soldByWeight }) {
-  if (quantity === null) return { packs: '', pieces: '' };
-  if (soldByWeight) {
-    const weight = Big(quantity).times(packSize).div(piecesPerPack).round(QUANTITY_DECIMALS);
-    return { packs: '', pieces: weight.toFixed() };
-  }
-  if (piecesPerPack === 1) return { packs: '', pieces: quantity };
-  const { packs, pieces } = splitPieces(quantity, piecesPerPack);
-  return { packs: packs === '0' ? '' : packs, pieces: pieces === '0' && packs !== '0' ? '' : pieces };
-}
-
-/** Parses the fields of `splitStockInput` to pieces, or to null if both are empty. */
-export function createStockInputSchema({ piecesPerPack, packSize, soldByWeight }) {
-  const partSchema = allowEmpty(nonNegativeQuantitySchema);
-  return z.object({ packs: partSchema, pieces: partSchema }).transform(({ packs, pieces }) => {
-    if (packs === null && pieces === null) return null;
-    const quantity = soldByWeight
-      ? Big(pieces).times(piecesPerPack).div(packSize)
-      : Big(packs ?? 0)
-          .times(piecesPerPack)
-          .plus(pieces ?? 0);
-    return addPieces(quantity.round(QUANTITY_DECIMALS), 0);
-  });
-}
-
-/** A par of 0 means no par. */
-export function createThresholdSchema(article) {
-  const inputSchema = createStockInputSchema(article);
-  return z
-    .object({
-      minQuantity: inputSchema,
-      parQuantity: inputSchema.transform((quantity) => (quantity === '0' ? null : quantity)),
-    })
-    .refine(({ minQuantity, parQuantity }) => !parQuantity || !(Number(parQuantity) < Number(minQuantity)), {
-      path: ['parQuantity', 'pieces'],
-      error: 'stock.thresholds.parBelowMinimum',
-    });
 }

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { parseISO, startOfMonth, subMonths } from 'date-fns';
 
-import { roundMoney, sumMoney } from './money';
+import { sumMoney } from './money';
 import { getCalendarPeriod, getDateRange, shiftPeriod } from './periods';
 import { shiftDate, toDateString } from '../utils/dates';
 
@@ -56,16 +56,4 @@ export function convertToExportQuantity(quantity, { soldByWeight, packSize, piec
 /** Converts a cost per piece to a cost per unit of `convertToExportQuantity`. */
 export function convertToExportCost(unitCost, { soldByWeight, packSize, piecesPerPack }) {
   return (soldByWeight ? Big(unitCost).times(piecesPerPack).div(packSize) : Big(unitCost)).round(4).toFixed();
-}
-
-/** The levels that have stock or a minimum or par level, with their `article`, `unitCost` and `value`. */
-export function buildStockLines(levels, getDocument, currency) {
-  return levels.flatMap((level) => {
-    const article = getDocument('articles', level.articleId);
-    const isListed =
-      !Big(level.quantity).eq(0) || (article?.active && (level.minQuantity || level.parQuantity));
-    if (!article || !isListed) return [];
-    const unitCost = level.averageCost ?? '0';
-    return { ...level, article, unitCost, value: roundMoney(Big(level.quantity).times(unitCost), currency) };
-  });
 }

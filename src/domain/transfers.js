@@ -83,7 +83,8 @@ export function buildTransferDefaults(initial, { membership, locations, transfer
   const toLocationId =
     initial.toLocationId ?? previous?.toLocationId ?? (destinations.length === 1 ? destinations[0].id : null);
   const articleIds = (initial.lines ?? []).map((line) => line.articleId);
-  const costCentreId = initial.costCentreId ?? previous?.costCentreId;
+  // Null means that the user chose no cost centre.
+  const costCentreId = initial.costCentreId === undefined ? previous?.costCentreId : initial.costCentreId;
   return {
     fromLocationId:
       initial.fromLocationId ??

@@ -1,28 +1,50 @@
 // An entry is a small change of its own. Appending one stores one key and projects one tally.
 import { createSelector } from '@reduxjs/toolkit';
-import Big from 'big.js';
 
 import { selectUnclosedCount } from './counts';
 import { selectDocument, selectDocumentGetter, selectMembership, selectRefusedChanges } from './selectors';
-import { appendBatch } from './sync/queueThunks';
+import { saveDraft, selectDraft } from './sync/drafts';
+import { appendBatch, enqueueChanges } from './sync/queueThunks';
 import { CodedError } from '../api/errors';
-import { findSubtotal, findTally, isCountEditable, MAX_COUNTED_PIECES } from '../domain/counts';
+import { findTally, isCountEditable, isSameSubtotal } from '../domain/counts';
 import { getDocument } from '../domain/replica';
+import { addPieces } from '../domain/stock';
 
 // Scans within this time share one request.
 const ENTRY_SYNC_DELAY_MILLISECONDS = 1000;
+// Stored with the drafts, which survive sign-out and a reset of the replica.
+const DEVICE_ID_KEY = 'countDeviceId';
 
 export const selectTally = (state, count, articleId) =>
   findTally(selectDocumentGetter(state), count, articleId);
 
-function selectOwnSubtotal(state, count, articleId, round = count.round) {
-  return findSubtotal(selectTally(state, count, articleId), selectMembership(state).userId, round);
+/** The subtotal that this phone entered, or undefined. */
+export function selectOwnSubtotal(state, count, articleId, round = count.round) {
+  const author = {
+    userId: selectMembership(state).userId,
+    deviceId: selectDraft(state, DEVICE_ID_KEY),
+    round,
+  };
+  return selectTally(state, count, articleId)?.subtotals.find((subtotal) => isSameSubtotal(subtotal, author));
+}
+
+const storedDeviceIds = new WeakMap();
+
+/** Resolves once the id is in storage, so that no queued entry names an id that a restart would lose. */
+async function getOrCreateDeviceId(dispatch, getState, { services, workspace }) {
+  const deviceId = selectDraft(getState(), DEVICE_ID_KEY) ?? services.createId();
+  if (storedDeviceIds.get(workspace) !== deviceId) {
+    await dispatch(saveDraft(DEVICE_ID_KEY, deviceId));
+    storedDeviceIds.set(workspace, deviceId);
+  }
+  return deviceId;
 }
 
 /** Resolves to the previous subtotals. `getQuantity` runs under the queue's lock, so rapid scans all count. */
 const updateSubtotals =
   (countId, articleIds, getQuantity) =>
-  async (_dispatch, getState, { workspace }) => {
+  async (dispatch, getState, { workspace }) => {
+    const deviceId = await dispatch(getOrCreateDeviceId);
     let previousQuantities;
     await workspace.updateQueue((changes) => {
       const count = selectDocument(getState(), 'inventoryCounts', countId);
@@ -31,7 +53,7 @@ const updateSubtotals =
       previousQuantities = articleIds.map((id) => selectOwnSubtotal(getState(), count, id)?.quantity ?? null);
       const entries = articleIds.map((articleId, index) => ({
         entity: 'countEntry',
-        payload: { countId, articleId, quantity: getQuantity(previousQuantities[index]) },
+        payload: { countId, articleId, deviceId, quantity: getQuantity(previousQuantities[index]) },
       }));
       return appendBatch(workspace, changes, entries);
     });
@@ -39,16 +61,22 @@ const updateSubtotals =
     return previousQuantities;
   };
 
-/** Replaces the member's subtotal; null removes it. Resolves to `[previousQuantity]`. */
+/** Replaces this phone's subtotal; null removes it. Resolves to `[previousQuantity]`. */
 export const setSubtotal = (countId, articleId, quantity) =>
   updateSubtotals(countId, [articleId], () => quantity);
 
 /** Resolves to `[previousQuantity]`. */
 export const addToSubtotal = (countId, articleId, pieces) =>
-  updateSubtotals(countId, [articleId], (previous) => {
-    const sum = Big(previous ?? 0).plus(pieces);
-    return sum.gt(MAX_COUNTED_PIECES) ? String(MAX_COUNTED_PIECES) : sum.toFixed();
-  });
+  updateSubtotals(countId, [articleId], (previous) => addPieces(previous ?? 0, pieces));
+
+/** Removes `subtotals` that the member entered on other phones. */
+export const removeSubtotals = (countId, articleId, subtotals) =>
+  enqueueChanges(
+    ...subtotals.map(({ deviceId }) => ({
+      entity: 'countEntry',
+      payload: { countId, articleId, deviceId, quantity: null },
+    })),
+  );
 
 export const countAsZero = (countId, articleIds) => updateSubtotals(countId, articleIds, () => '0');
 

@@ -11,7 +11,6 @@ import { buildUploadChange, enqueueChanges } from './sync/queueThunks';
 import { getLocalFilePath } from './sync/uploads';
 import {
   buildCountLines,
-  getSortKey,
   isCountedTally,
   listStockedArticleIds,
   summariseCountLines,
@@ -19,6 +18,7 @@ import {
 import { getDocument } from '../domain/replica';
 import { coversLocation, hasRole } from '../domain/roles';
 import { decodeDataUrl } from '../domain/signature';
+import { getSortKey } from '../domain/stock';
 import { sortBy } from '../utils/collections';
 
 const passCount = (_state, count) => count;

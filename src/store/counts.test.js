@@ -2,7 +2,9 @@ import {
   addToSubtotal,
   joinUnclosedCount,
   moveRefusedEntries,
+  removeSubtotals,
   selectLateEntries,
+  selectOwnSubtotal,
   setSubtotal,
 } from './countEntries';
 import {
@@ -19,6 +21,8 @@ import {
 } from './counts';
 import { selectChanges, selectDocuments, selectRefusedChanges } from './selectors';
 import { startCountingPhone } from '../../test/countingPhone';
+import { startSignedInPhone, STOREKEEPER } from '../../test/testPhone';
+import { collapseCountEntries } from '../domain/counts';
 
 const listCounted = (phone, count) => phone.select(selectCountLines, count).map((line) => line.counted);
 
@@ -45,6 +49,57 @@ it('keeps offline entries when the app is killed', async () => {
   const count = getCount();
 
   expect(listCounted(await phone.restart(), count)).toEqual([null, '4.5', null]);
+});
+
+it('replaces its own subtotal after a restart', async () => {
+  const { phone, articles, countId, getCount } = await startCountingPhone();
+  await phone.dispatch(setSubtotal(countId, articles[0].id, '4'));
+  const count = getCount();
+  const restartedPhone = await phone.restart();
+
+  await restartedPhone.dispatch(setSubtotal(countId, articles[0].id, '5'));
+
+  expect(listCounted(restartedPhone, count)).toEqual(['5', null, null]);
+});
+
+describe('two phones on one login', () => {
+  async function countOnBothPhones() {
+    const context = await startCountingPhone();
+    const { phone, articles, countId } = context;
+    const otherPhone = await startSignedInPhone(STOREKEEPER, { backend: phone.backend });
+    await phone.goOffline();
+    await phone.dispatch(addToSubtotal(countId, articles[0].id, 3));
+    await otherPhone.dispatch(addToSubtotal(countId, articles[0].id, 2));
+    await otherPhone.goOnline();
+    await phone.sync();
+    return { ...context, otherPhone };
+  }
+
+  it('add up', async () => {
+    const { phone, getCount } = await countOnBothPhones();
+
+    expect(listCounted(phone, getCount())).toEqual(['5', null, null]);
+  });
+
+  it("can remove each other's subtotal", async () => {
+    const { phone, otherPhone, articles, countId, getCount } = await countOnBothPhones();
+    const subtotal = otherPhone.select(selectOwnSubtotal, getCount(), articles[0].id);
+
+    await phone.dispatch(removeSubtotals(countId, articles[0].id, [subtotal]));
+
+    expect(listCounted(phone, getCount())).toEqual(['3', null, null]);
+  });
+});
+
+it("collapses a count's offline scans into one pending change", async () => {
+  const { phone, articles, countId, getCount } = await startCountingPhone();
+  await phone.goOffline();
+  for (const { id } of articles) await phone.dispatch(addToSubtotal(countId, id, 1));
+  await phone.dispatch(submitCount(getCount()));
+
+  const entities = collapseCountEntries(phone.select(selectChanges)).map((change) => change.entity);
+
+  expect(entities).toEqual(['countEntry', 'countSubmission']);
 });
 
 it('does not count a scan twice after a lost response', async () => {

@@ -8,8 +8,9 @@ import * as selectors from './selectors';
 import { enqueueChanges } from './sync/queueThunks';
 import { selectOpenTransfers } from './transfers';
 import { setCartLine } from '../domain/cart';
+import { sumMoney } from '../domain/money';
 import * as stock from '../domain/stock';
-import { sortBy } from '../utils/collections';
+import { compareValues, sortBy } from '../utils/collections';
 import { memoizeByObject } from '../utils/memoize';
 import { normaliseSearchText } from '../utils/text';
 
@@ -48,7 +49,8 @@ export const selectLowStockCount = createSelector(
     ).length,
 );
 
-const getSearchText = memoizeByObject((article) =>
+/** Computed on the first search, so that opening the list does not pay for it. */
+export const getStockSearchText = memoizeByObject((article) =>
   normaliseSearchText(`${article.name} ${article.sku} ${article.barcodes.join(' ')}`),
 );
 const getRowCache = memoizeByObject(() => ({ row: null }));
@@ -63,8 +65,9 @@ function getStockRow(level, article, location, today, currency) {
       level,
       article,
       location,
-      searchText: getSearchText(article),
-      value: stock.calculateStockValue(level.quantity, stock.getPieceCost(level, article, today), currency),
+      currency,
+      sortKey: stock.getSortKey(article),
+      unitCost: stock.getPieceCost(level, article, today),
       isLow: stock.isLowStock(level) && isRefillable(article, location),
       isNegative: Number(level.quantity) < 0,
     };
@@ -72,7 +75,16 @@ function getStockRow(level, article, location, today, currency) {
   return cache.row;
 }
 
-/** The levels in use, by article name, as `{ id, level, article, location, searchText, value, isLow, isNegative }`. */
+/** Computed on first use, so that a list values only the rows that it shows. */
+export const getStockRowValue = memoizeByObject(({ level, unitCost, currency }) =>
+  stock.calculateStockValue(level.quantity, unitCost, currency),
+);
+
+export function sumStockRowValues(rows, currency) {
+  return sumMoney(rows.map(getStockRowValue), currency);
+}
+
+/** The levels in use, by article name, as `{ id, level, article, location, unitCost, isLow, isNegative }`. */
 export const selectStockRows = createSelector(
   [selectLevels, selectors.selectDocumentGetter, selectors.selectToday, selectors.selectCurrency],
   (levels, getDocument, today, currency) => {
@@ -82,7 +94,7 @@ export const selectStockRows = createSelector(
       const location = getDocument('locations', level.locationId);
       if (article && location) rows.push(getStockRow(level, article, location, today, currency));
     }
-    return sortBy(rows, (row) => row.searchText);
+    return rows.sort((first, second) => compareValues(first.sortKey, second.sortKey));
   },
 );
 
@@ -90,6 +102,14 @@ export const selectIncomingQuantities = createSelector(
   [selectOpenOrders, selectOpenTransfers],
   stock.calculateIncomingQuantities,
 );
+
+/** Returns `{ key, values }` of a stored form of `entity`, which is 'transfer' or 'writeOff', or undefined. */
+export function findFormDraft(state, entity) {
+  const [key, values] =
+    Object.entries(state.workspace.drafts).find(([name, draft]) => draft && name.startsWith(`${entity}/`)) ??
+    [];
+  return key && { key, values };
+}
 
 export const setThresholds = (payload) => enqueueChanges({ entity: 'stockThreshold', payload });
 

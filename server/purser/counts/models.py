@@ -69,7 +69,7 @@ class CountTally(ReplicatedRecord):
     series_id: Mapped[UUID] = mapped_column(ForeignKey("inventory_counts.id"), index=True)
     location_id: Mapped[UUID] = mapped_column(ForeignKey("locations.id"))
     article_id: Mapped[UUID] = mapped_column(ForeignKey("articles.id"))
-    # `schemas.Subtotal` objects, at most one per user and round.
+    # `schemas.Subtotal` objects, at most one per user, device and round.
     subtotals: Mapped[list[dict[str, Any]]]
     # Derived from `subtotals`, and null without any.
     counted: Mapped[Decimal | None]

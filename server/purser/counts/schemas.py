@@ -31,6 +31,9 @@ class CountEntryCreate(CountAction):
     quantity: PieceCount | None = Field(
         description="The author's new subtotal in pieces, which replaces the previous one. Null removes it."
     )
+    device_id: UUID | None = Field(
+        None, description="Each phone of one user has a subtotal of its own, and subtotals add."
+    )
     round: int | None = Field(
         None,
         ge=1,
@@ -56,6 +59,7 @@ class RecountCreate(CountAction):
 
 class Subtotal(ApiModel):
     user_id: UUID
+    device_id: UUID | None = None
     name: str
     round: int
     quantity: DecimalString

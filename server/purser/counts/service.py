@@ -105,12 +105,14 @@ def record_entry(context: WriteContext, _entry_id: UUID, payload: CountEntryCrea
     subtotals = [
         subtotal
         for subtotal in map(Subtotal.model_validate, stored_subtotals)
-        if (subtotal.user_id, subtotal.round) != (member.user_id, entry_round)
+        if (subtotal.user_id, subtotal.device_id, subtotal.round)
+        != (member.user_id, payload.device_id, entry_round)
     ]
     if payload.quantity is not None:
         subtotals.append(
             Subtotal(
                 user_id=member.user_id,
+                device_id=payload.device_id,
                 name=member.display_name,
                 round=entry_round,
                 quantity=payload.quantity,

@@ -138,3 +138,18 @@ def test_late_entry_moved_into_the_recount_adds_to_its_round(store, colleague):
     recount = store.request_recount(store.create_submitted_count((article, "6")))
     store.push_entry(recount, article, "4", actor=colleague, round=1)
     assert map_counted(store.submit_count(recount)) == {article["id"]: "10"}
+
+
+def test_two_phones_on_one_login_each_keep_their_subtotal(store):
+    count, article = store.start_count(), store.create_article(4)
+    first_id, second_id = create_id(), create_id()
+    for device_id, quantity in [(first_id, "4"), (second_id, "2"), (first_id, "5")]:
+        store.push_entry(count, article, quantity, deviceId=device_id)
+    assert map_counted(store.submit_count(count)) == {article["id"]: "7"}
+
+
+def test_device_id_does_not_reach_the_subtotal_of_another_user(store, colleague):
+    count, article, device_id = store.start_count(), store.create_article(4), create_id()
+    store.push_entry(count, article, "4", deviceId=device_id)
+    store.push_entry(count, article, None, actor=colleague, deviceId=device_id)
+    assert map_counted(store.submit_count(count)) == {article["id"]: "4"}

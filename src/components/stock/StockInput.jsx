@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { addPieces, createStockInputSchema, splitStockInput } from '../../domain/stock';
+import { addPieces } from '../../domain/stock';
+import { createStockInputSchema, splitStockInput } from '../../domain/stockInput';
+import { hasCases } from '../../domain/stockLevels';
 import { useFormat } from '../../i18n/format';
 import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
 import { FormSheet } from '../forms/FormSheet';
@@ -28,7 +30,6 @@ export function useStockInputFormat() {
 export function StockFields({ control, name, label, article, autoFocus = false }) {
   const { t } = useTranslation();
   const { formatUnit } = useFormat();
-  const hasCases = article.piecesPerPack > 1 && !article.soldByWeight;
   const renderField = (part, unit, isFirst) => (
     <Column grow>
       <TextField
@@ -49,25 +50,30 @@ export function StockFields({ control, name, label, article, autoFocus = false }
         {label}
       </Text>
       <Row gap="sm" align="flex-start">
-        {hasCases ? renderField('packs', t('stock.units.cases'), true) : null}
+        {hasCases(article) ? renderField('packs', t('stock.units.cases'), true) : null}
         {renderField(
           'pieces',
           article.soldByWeight ? formatUnit(article.unit) : t('stock.units.pieces'),
-          !hasCases,
+          !hasCases(article),
         )}
       </Row>
     </Column>
   );
 }
 
+/** A form of one `StockFields` named `quantity`. `initialQuantity` is in pieces, or null. */
+export function useStockQuantityForm(initialQuantity, article) {
+  const buildInitialValue = useStockInputFormat();
+  return useForm({
+    defaultValues: { quantity: buildInitialValue(initialQuantity, article) },
+    resolver: zodResolver(z.object({ quantity: createStockInputSchema(article) })),
+  });
+}
+
 function StockQuantitySheet({ article, value, onSubmit, onClose }) {
   const { t } = useTranslation();
   const { formatPack } = useFormat();
-  const buildInitialValue = useStockInputFormat();
-  const form = useForm({
-    defaultValues: { quantity: buildInitialValue(value === '0' ? null : value, article) },
-    resolver: zodResolver(z.object({ quantity: createStockInputSchema(article) })),
-  });
+  const form = useStockQuantityForm(value === '0' ? null : value, article);
 
   return (
     <FormSheet

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { findTally, isCountEditable } from '../counts';
+import { findTally, isCountEditable, isSameSubtotal } from '../counts';
 import { getStockLevel, projectMovement } from '../stockLevels';
 
 function buildCount(change, view, fields) {
@@ -38,9 +38,9 @@ const isSubmitted = (count) => count.status === 'submitted';
 function projectEntry(count, { payload, createdAt }, view) {
   const { articleId, quantity } = payload;
   const { userId, displayName: name } = view.membership;
-  const round = payload.round ?? count.round;
+  const author = { userId, deviceId: payload.deviceId ?? null, round: payload.round ?? count.round };
   const otherSubtotals = (findTally(view.getDocument, count, articleId)?.subtotals ?? []).filter(
-    (subtotal) => subtotal.userId !== userId || subtotal.round !== round,
+    (subtotal) => !isSameSubtotal(subtotal, author),
   );
   const level = getStockLevel(view.getDocument, articleId, count.locationId);
   view.putDocument('countTallies', {
@@ -49,9 +49,7 @@ function projectEntry(count, { payload, createdAt }, view) {
     locationId: count.locationId,
     articleId,
     subtotals:
-      quantity === null
-        ? otherSubtotals
-        : [...otherSubtotals, { userId, name, round, quantity, at: createdAt }],
+      quantity === null ? otherSubtotals : [...otherSubtotals, { ...author, name, quantity, at: createdAt }],
     expected: level.quantity,
   });
   if (count.status === 'open') view.putDocument('inventoryCounts', { ...count, status: 'counting' });

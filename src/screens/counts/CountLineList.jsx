@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { addSign, getVarianceTone, useCountPermissions, useSignedMoneyFormat } from './useCount';
+import { getVarianceTone, useCountPermissions, useSignedMoneyFormat } from './useCount';
 import { CardList } from '../../components/CardList';
 import { ChipChoice } from '../../components/Chip';
 import { ListRow, RowAmount } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { isCountedInCases } from '../../domain/countInputs';
 import { listVarianceLines } from '../../domain/counts';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useStockFormat } from '../../hooks/useStockFormat';
+import { useStockChangeFormat, useStockFormat } from '../../hooks/useStockFormat';
 import { useFormat } from '../../i18n/format';
 import { selectCountLines } from '../../store/counts';
 import { ArticleTile } from '../catalogue/ArticleTile';
@@ -20,18 +19,14 @@ import { ArticleTile } from '../catalogue/ArticleTile';
 function LineResult({ line, showsExpected }) {
   const { t } = useTranslation();
   const formatStock = useStockFormat();
+  const formatStockChange = useStockChangeFormat();
   const formatSignedMoney = useSignedMoneyFormat();
   const { article, counted, variance, varianceValue } = line;
   if (counted === null) return <Tag tone="warning" label={t('inventory.filters.uncounted')} />;
   if (!showsExpected || variance === '0') return <RowAmount amount={formatStock(counted, article)} />;
-  const pieces = Math.abs(variance);
-  // In pieces, because "−1 case + 3" would read as a sum.
-  const difference = isCountedInCases(article)
-    ? t('counts.pieces', { count: pieces })
-    : formatStock(pieces, article);
   return (
     <RowAmount amount={formatSignedMoney(varianceValue)}>
-      <Tag tone={getVarianceTone(variance)} label={addSign(variance, difference)} />
+      <Tag tone={getVarianceTone(variance)} label={formatStockChange(variance, article)} />
     </RowAmount>
   );
 }
@@ -56,7 +51,7 @@ export function CountLineRow({ line, showsExpected, onPress }) {
     <ListRow
       leading={isNarrow ? null : <ArticleTile article={article} />}
       title={article.name}
-      subtitle={(details.length === 2 ? details : [formatPack(article), ...details]).join('\n')}
+      subtitle={[formatPack(article), ...details].join('\n')}
       trailing={<LineResult line={line} showsExpected={showsExpected} />}
       onPress={onPress}
     />

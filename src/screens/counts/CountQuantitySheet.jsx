@@ -1,59 +1,67 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useCountLine } from './CountingRow';
 import { useCountPermissions } from './useCount';
 import { Button } from '../../components/Button';
-import { TextField } from '../../components/forms/TextField';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { StockFields, useStockQuantityForm } from '../../components/stock/StockInput';
 import { Text } from '../../components/Text';
-import { createCountQuantitySchema, isCountedInCases, splitQuantity } from '../../domain/countInputs';
-import { findSubtotal, listCurrentSubtotals, sumSubtotals } from '../../domain/counts';
+import { listCurrentSubtotals, sumSubtotals } from '../../domain/counts';
 import { useAction } from '../../hooks/useAction';
 import { useStockFormat } from '../../hooks/useStockFormat';
 import { useFormat } from '../../i18n/format';
-import { setSubtotal } from '../../store/countEntries';
+import { removeSubtotals, selectOwnSubtotal, setSubtotal } from '../../store/countEntries';
 import { selectMembership } from '../../store/selectors';
 import { joinDetails } from '../../utils/text';
 
-const INPUT_PROPS = { inputMode: 'decimal', selectTextOnFocus: true };
-
-/** Says how the member's quantity combines with what others have counted. */
-function OtherSubtotalsNotice({ count, article, tally, userId }) {
+/** Says how this phone's quantity combines with what others have counted. */
+function OtherSubtotalsNotice({ count, article, tally, ownSubtotal }) {
   const { t } = useTranslation();
   const formatStock = useStockFormat();
+  const runAction = useAction();
+  const { userId } = useSelector(selectMembership);
   const subtotals = listCurrentSubtotals(tally?.subtotals ?? []);
   if (subtotals[0]?.round < count.round) {
     const quantity = formatStock(sumSubtotals(subtotals), article);
     return <Notice icon="history" message={t('inventory.quantity.replacesEarlier', { quantity })} />;
   }
-  const others = subtotals
+
+  const otherSubtotals = subtotals.filter((subtotal) => subtotal !== ownSubtotal);
+  const colleagueTexts = otherSubtotals
     .filter((subtotal) => subtotal.userId !== userId)
     .map((subtotal) => `${subtotal.name}: ${formatStock(subtotal.quantity, article)}`);
-  return others.length > 0 ? (
-    <Notice
-      icon="account-multiple-outline"
-      message={t('inventory.quantity.addsToOthers', { others: others.join(', ') })}
-    />
-  ) : null;
+  const otherPhoneSubtotals = otherSubtotals.filter((subtotal) => subtotal.userId === userId);
+  return (
+    <>
+      {colleagueTexts.length > 0 ? (
+        <Notice
+          icon="account-multiple-outline"
+          message={t('inventory.quantity.addsToOthers', { others: colleagueTexts.join(', ') })}
+        />
+      ) : null}
+      {otherPhoneSubtotals.length > 0 ? (
+        <Notice
+          icon="cellphone"
+          message={t('inventory.quantity.addsToOtherPhone', {
+            quantity: formatStock(sumSubtotals(otherPhoneSubtotals), article),
+          })}
+          actionLabel={t('inventory.quantity.removeOtherPhone')}
+          onPress={() => runAction(removeSubtotals(count.id, article.id, otherPhoneSubtotals))}
+        />
+      ) : null}
+    </>
+  );
 }
 
 function QuantityForm({ count, article, tally, onSaved, onNext, onClose }) {
   const { t } = useTranslation();
-  const { formatInput, formatUnit } = useFormat();
   const runAction = useAction();
-  const { userId } = useSelector(selectMembership);
-  const ownQuantity = findSubtotal(tally, userId, count.round)?.quantity ?? null;
-  const { cases, loose } = splitQuantity(ownQuantity, article);
-  const { control, handleSubmit } = useForm({
-    defaultValues: { cases: formatInput(cases), loose: formatInput(loose) },
-    resolver: zodResolver(createCountQuantitySchema(article)),
-  });
-  const hasCases = isCountedInCases(article);
+  const ownSubtotal = useSelector((state) => selectOwnSubtotal(state, count, article.id));
+  const ownQuantity = ownSubtotal?.quantity ?? null;
+  const { control, handleSubmit } = useStockQuantityForm(ownQuantity, article);
 
   const saveThen = (finish) =>
     handleSubmit(async ({ quantity }) => {
@@ -66,31 +74,14 @@ function QuantityForm({ count, article, tally, onSaved, onNext, onClose }) {
 
   return (
     <>
-      <OtherSubtotalsNotice count={count} article={article} tally={tally} userId={userId} />
-      <Row align="flex-start">
-        {hasCases ? (
-          <Column grow>
-            <TextField
-              control={control}
-              name="cases"
-              label={t('inventory.quantity.cases')}
-              suffix={`× ${article.piecesPerPack}`}
-              autoFocus
-              {...INPUT_PROPS}
-            />
-          </Column>
-        ) : null}
-        <Column grow>
-          <TextField
-            control={control}
-            name="loose"
-            label={hasCases ? t('inventory.quantity.loose') : t('quantity.label')}
-            suffix={article.soldByWeight ? formatUnit(article.unit) : undefined}
-            autoFocus={!hasCases}
-            {...INPUT_PROPS}
-          />
-        </Column>
-      </Row>
+      <OtherSubtotalsNotice count={count} article={article} tally={tally} ownSubtotal={ownSubtotal} />
+      <StockFields
+        control={control}
+        name="quantity"
+        label={t('quantity.label')}
+        article={article}
+        autoFocus
+      />
       <Text variant="caption" color="secondary">
         {t('inventory.quantity.hint')}
       </Text>
@@ -110,7 +101,7 @@ function QuantityForm({ count, article, tally, onSaved, onNext, onClose }) {
 }
 
 /**
- * Replaces the member's subtotal of `article`, then calls `onSaved(previousQuantity)`. With `onNext`, the
+ * Replaces this phone's subtotal of `article`, then calls `onSaved(previousQuantity)`. With `onNext`, the
  * sheet stays open from one article to the next.
  */
 export function CountQuantitySheet({ count, article, onClose, ...formProps }) {

@@ -94,9 +94,12 @@ function RecountNotice({ count }) {
 export function CountResultView({ count }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { canSign } = useCountPermissions(count);
+  const openScreen = useOpenScreen();
+  const { canSign, showsExpected } = useCountPermissions(count);
   // Returns to the sign-off if this screen was opened from there.
   const openSignOff = () => navigation.navigate('SignOff', { countId: count.id }, { pop: true });
+  const openMovements = (line) =>
+    openScreen('StockLevel', { articleId: line.id, locationId: count.locationId });
   const header =
     count.status === 'cancelled' ? (
       <EmptyState
@@ -134,6 +137,7 @@ export function CountResultView({ count }) {
       <CountLineList
         count={count}
         filterOrder={FILTER_ORDER}
+        onPressLine={showsExpected ? openMovements : undefined}
         header={
           <>
             <LateEntriesNotice count={count} />

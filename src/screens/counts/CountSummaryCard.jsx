@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Meter } from '../../components/Meter';
 import { Eyebrow, Text } from '../../components/Text';
+import { useDocument } from '../../hooks/useDocuments';
 import { useFormat } from '../../i18n/format';
 import { selectCountSummary } from '../../store/counts';
 
@@ -30,6 +31,7 @@ export function CountSummaryCard({ count }) {
   const { formatMoney } = useFormat();
   const formatSignedMoney = useSignedMoneyFormat();
   const { showsExpected } = useCountPermissions(count);
+  const isOutlet = useDocument('locations', count.locationId)?.type === 'outlet';
   const summary = useSelector((state) => selectCountSummary(state, count));
 
   return (
@@ -55,10 +57,10 @@ export function CountSummaryCard({ count }) {
         <Row wrap gap="sm" align="flex-start">
           <Figure label={t('inventory.summary.value')} value={formatMoney(summary.value)} />
           <Figure
-            label={t('inventory.summary.shortfall')}
+            label={t(`stockReports.kinds.${isOutlet ? 'consumption' : 'shortfall'}`)}
             value={formatSignedMoney(summary.shortfallValue)}
           />
-          <Figure label={t('inventory.summary.surplus')} value={formatSignedMoney(summary.surplusValue)} />
+          <Figure label={t('stockReports.kinds.surplus')} value={formatSignedMoney(summary.surplusValue)} />
         </Row>
       ) : null}
     </Card>

@@ -5,13 +5,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getCountedShare } from './CountParts';
 import { CountQuantitySheet } from './CountQuantitySheet';
 import { CountResultView } from './CountResultView';
-import { EarlierArticleRow, LatestArticleRow, ScanHint, UnknownCodePanel } from './ScanPanel';
+import { EarlierArticleRow, LatestArticleRow } from './ScanPanel';
 import { useCount, useCountProgress } from './useCount';
 import { useScanSession } from './useScanSession';
 import { Button, IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Meter } from '../../components/Meter';
+import { ScanHint, UnknownCodePanel } from '../../components/scanning/ScanMessages';
 import { Scanner, TypeCodeSheet } from '../../components/scanning/Scanner';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -126,22 +127,18 @@ function ScanAndGo({ count, onReview }) {
           {steps[0]?.addedPieces && !unknownCode ? <ScanConfirmation step={steps[0]} /> : null}
         </View>
       </Scanner>
-      {sheet?.name === 'code' ? <TypeCodeSheet onScan={session.countCode} onClose={closeSheet} /> : null}
+      {sheet?.name === 'code' ? <TypeCodeSheet onScan={session.handleCode} onClose={closeSheet} /> : null}
       {sheet?.name === 'search' ? (
         <ArticlePickerSheet title={t('scan.searchManually')} onSelect={typeQuantity} onClose={closeSheet} />
       ) : null}
       {sheet?.name === 'assign' ? (
-        <AssignBarcodeSheet
-          code={sheet.code}
-          onAssigned={(article, pieceCount) => session.addPieces(article, String(pieceCount))}
-          onClose={closeSheet}
-        />
+        <AssignBarcodeSheet code={sheet.code} onAssigned={session.countAssignedCode} onClose={closeSheet} />
       ) : null}
       {sheet?.name === 'quantity' ? (
         <CountQuantitySheet
           count={count}
           article={sheet.article}
-          onSaved={(previousQuantity) => session.recordStep({ article: sheet.article, previousQuantity })}
+          onSaved={(previousQuantity) => session.recordTypedQuantity(sheet.article, previousQuantity)}
           onClose={closeSheet}
         />
       ) : null}

@@ -2,27 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCountLine } from './CountingRow';
-import { Button, IconButton } from '../../components/Button';
-import { IconTile } from '../../components/Icon';
-import { Column, Divider, Row } from '../../components/Layout';
+import { Column, Divider } from '../../components/Layout';
+import { SCAN_TILE_SIZE } from '../../components/scanning/ScanMessages';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { convertToBaseUnits } from '../../domain/counts';
+import { hasCases } from '../../domain/stockLevels';
 import { useStockFormat } from '../../hooks/useStockFormat';
 import { useFormat } from '../../i18n/format';
 import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { ArticleTile } from '../catalogue/ArticleTile';
 
-const TILE_SIZE = 52;
-
 /** Returns the counted `pieces`, and `text`: their number, or the weight of goods sold by weight. */
 function useCountedText(count, article) {
-  const { formatNumber, formatUnit } = useFormat();
+  const { formatNumber } = useFormat();
+  const formatStock = useStockFormat();
   const pieces = useCountLine(count, article.id).counted ?? '0';
-  const text = article.soldByWeight
-    ? `${formatNumber(convertToBaseUnits(pieces, article))} ${formatUnit(article.unit)}`
-    : formatNumber(pieces);
+  const text = article.soldByWeight ? formatStock(pieces, article) : formatNumber(pieces);
   return { pieces, text };
 }
 
@@ -47,11 +43,10 @@ export function LatestArticleRow({ count, article, onType }) {
   const { formatPack } = useFormat();
   const formatStock = useStockFormat();
   const { pieces, text } = useCountedText(count, article);
-  const hasWholeCase =
-    !article.soldByWeight && article.piecesPerPack > 1 && Number(pieces) >= article.piecesPerPack;
+  const hasWholeCase = hasCases(article) && Number(pieces) >= article.piecesPerPack;
   return (
     <QuantityControl article={article} text={text} style={styles.latest} onType={onType}>
-      <ArticleTile article={article} size={TILE_SIZE} />
+      <ArticleTile article={article} size={SCAN_TILE_SIZE} />
       <Column grow>
         <Text variant="heading" numberOfLines={2}>
           {article.name}
@@ -87,50 +82,7 @@ export function EarlierArticleRow({ count, article, onType }) {
   );
 }
 
-function MessageRow({ icon, tone, title, message, children }) {
-  return (
-    <Row style={styles.latest}>
-      <IconTile icon={icon} tone={tone} size={TILE_SIZE} />
-      <Column grow aria-live="polite">
-        <Text variant="heading">{title}</Text>
-        <Text variant="caption" color="secondary" numberOfLines={3}>
-          {message}
-        </Text>
-      </Column>
-      {children}
-    </Row>
-  );
-}
-
-export function ScanHint() {
-  const { t } = useTranslation();
-  return (
-    <MessageRow
-      icon="barcode-scan"
-      title={t('inventory.scan.readyTitle')}
-      message={t('inventory.scan.readyMessage')}
-    />
-  );
-}
-
-/** Not a sheet, so that scanning goes on. */
-export function UnknownCodePanel({ code, onSearch, onAssign, onDismiss }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <MessageRow icon="barcode-off" tone="warning" title={t('scan.unknownTitle')} message={code}>
-        <IconButton icon="close" variant="plain" label={t('actions.dismiss')} onPress={onDismiss} />
-      </MessageRow>
-      <Row gap="sm" wrap style={styles.unknownActions}>
-        <Button grow compact variant="soft" label={t('scan.searchManually')} onPress={onSearch} />
-        <Button grow compact variant="soft" label={t('barcodes.assignToArticle')} onPress={onAssign} />
-      </Row>
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   latest: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   earlier: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  unknownActions: { paddingBottom: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { canSeeExpected, isCountEditable } from '../../domain/counts';
 import { coversLocation, hasRole } from '../../domain/roles';
 import { useDocument } from '../../hooks/useDocuments';
+import { addSign } from '../../hooks/useStockFormat';
 import { useFormat } from '../../i18n/format';
 import { selectCountProgress } from '../../store/counts';
 import { selectCatalogueProgress, selectMembership } from '../../store/selectors';
@@ -33,11 +34,6 @@ export function useCountProgress(count) {
 export function useSignedMoneyFormat() {
   const { formatMoney } = useFormat();
   return (amount) => addSign(amount, formatMoney(Math.abs(amount)));
-}
-
-export function addSign(decimal, absoluteText) {
-  if (Number(decimal) === 0) return absoluteText;
-  return `${Number(decimal) < 0 ? '−' : '+'}${absoluteText}`;
 }
 
 export function getVarianceTone(decimal) {

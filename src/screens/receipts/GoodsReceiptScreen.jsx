@@ -29,28 +29,13 @@ import { useFormat } from '../../i18n/format';
 import { copyReversedReceipt, reverseReceipt } from '../../store/receipts';
 import { selectMembership, selectRefusedChanges } from '../../store/selectors';
 import { joinDetails } from '../../utils/text';
+import { RefusalNotices } from '../settings/RefusalNotices';
 
 /** The refused changes that created or reversed the receipt. */
 function useRefusals(receiptId) {
   return useSelector(selectRefusedChanges).filter(
     (change) => change.docId === receiptId || change.payload?.receiptId === receiptId,
   );
-}
-
-function RefusalNotices({ refusals }) {
-  const { t } = useTranslation();
-  const { formatError } = useFormat();
-  const openScreen = useOpenScreen();
-  return refusals.map((change) => (
-    <Notice
-      key={change.id}
-      tone="danger"
-      icon="alert-circle-outline"
-      message={formatError(change.error)}
-      actionLabel={t('actions.review')}
-      onPress={() => openScreen('PendingChanges')}
-    />
-  ));
 }
 
 function ReceiptSummary({ receipt }) {

@@ -121,7 +121,7 @@ function RefillFooter({ refill }) {
   );
 }
 
-function ParSheet({ location, locations, rows, onLocationChange }) {
+function ParList({ location, locations, rows, onLocationChange }) {
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
   const runAction = useAction();
@@ -209,7 +209,7 @@ export function FillToParScreen({ navigation, route }) {
   if (!location) return <MissingDocumentScreen title={t('fillToPar.title')} />;
 
   return (
-    <ParSheet
+    <ParList
       location={location}
       locations={locations}
       rows={rows.filter((row) => row.location.id === location.id)}

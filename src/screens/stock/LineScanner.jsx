@@ -1,39 +1,54 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
+import { ScanHint, UnknownCodePanel } from '../../components/scanning/ScanMessages';
 import { Scanner, TypeCodeSheet } from '../../components/scanning/Scanner';
 import { Screen } from '../../components/Screen';
-import { Tag } from '../../components/Tag';
 import { useServices } from '../../config/services';
-import { parseBarcode } from '../../domain/barcode';
-import { findBarcodeHolder } from '../../store/catalogue';
+import { useArticleScanner } from '../../hooks/useArticleScanner';
+import { AssignBarcodeSheet } from '../catalogue/BarcodeAssignment';
 
 /**
- * Replaces a form while articles are scanned into it; going back returns to the form. It calls
- * `onFound({ article, pieceCount })` when the code in view changes, and shows `renderLine(articleId)`.
+ * Replaces a form while articles are scanned into its `editor`, the result of `useStockLines`. Going back
+ * returns to the form. `renderLine(line)` shows the latest scan's line.
  */
-export function LineScanner({ lineCount, renderLine, onFound, onClose }) {
+export function LineScanner({ editor, renderLine, onSearch }) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
-  const dispatch = useDispatch();
-  const lastCode = useRef(null);
-  // Undefined before the first scan, and null after an unknown code.
-  const [articleId, setArticleId] = useState(undefined);
-  const [isTyping, setIsTyping] = useState(false);
-  usePreventRemove(true, onClose);
+  const { haptics, KeepAwake } = useServices();
+  const [articleId, setArticleId] = useState(null);
+  // `{ name, code }` of the open sheet.
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  const closeScanner = () => editor.setIsScanning(false);
+  usePreventRemove(true, closeScanner);
 
-  function handleScan(scan) {
-    const { code } = parseBarcode(scan);
-    if (code === lastCode.current) return;
-    lastCode.current = code;
-    const holder = dispatch(findBarcodeHolder(code));
-    haptics.play(holder ? 'success' : 'warning');
-    setArticleId(holder?.article.id ?? null);
-    if (holder) onFound(holder);
+  function addPieces(article, pieces) {
+    haptics.play('success');
+    AccessibilityInfo.announceForAccessibility(article.name);
+    setArticleId(article.id);
+    editor.addQuantity(article.id, pieces);
+  }
+
+  const scanner = useArticleScanner(addPieces);
+  const line = editor.lines.find((entry) => entry.articleId === articleId);
+
+  function renderPanel() {
+    if (!scanner.unknownCode) return line ? renderLine(line) : <ScanHint />;
+    return (
+      <UnknownCodePanel
+        code={scanner.unknownCode}
+        onSearch={() => {
+          closeScanner();
+          onSearch();
+        }}
+        onAssign={() => setSheet({ name: 'assign', code: scanner.unknownCode })}
+        onDismiss={scanner.dismissUnknownCode}
+      />
+    );
   }
 
   return (
@@ -41,25 +56,36 @@ export function LineScanner({ lineCount, renderLine, onFound, onClose }) {
       topColor="camera"
       footer={
         <>
-          {articleId ? renderLine(articleId) : null}
+          <Column>{renderPanel()}</Column>
           <Row gap="sm">
-            <Button grow variant="outline" label={t('scan.typeCode')} onPress={() => setIsTyping(true)} />
-            <Button grow label={t('actions.done')} onPress={onClose} />
+            <Button
+              grow
+              variant="outline"
+              label={t('scan.typeCode')}
+              onPress={() => setSheet({ name: 'code' })}
+            />
+            <Button grow label={t('actions.done')} onPress={closeScanner} />
           </Row>
         </>
       }
     >
+      <KeepAwake />
       <Scanner
         title={t('stock.lines.scanTitle')}
-        subtitle={lineCount > 0 ? t('counts.articles', { count: lineCount }) : t('scan.hint')}
-        isPaused={isTyping}
-        onScan={handleScan}
-      >
-        {articleId === null ? (
-          <Tag tone="warning" icon="help-circle-outline" label={t('scan.unknownTitle')} />
-        ) : null}
-      </Scanner>
-      {isTyping ? <TypeCodeSheet onScan={handleScan} onClose={() => setIsTyping(false)} /> : null}
+        subtitle={t('counts.articles', { count: editor.lines.length })}
+        onScan={(scan) => scanner.handleFrame(scan, { isPaused: sheet !== null })}
+      />
+      {sheet?.name === 'code' ? <TypeCodeSheet onScan={scanner.handleCode} onClose={closeSheet} /> : null}
+      {sheet?.name === 'assign' ? (
+        <AssignBarcodeSheet
+          code={sheet.code}
+          onAssigned={(article, pieceCount) => {
+            scanner.dismissUnknownCode();
+            addPieces(article, String(pieceCount));
+          }}
+          onClose={closeSheet}
+        />
+      ) : null}
     </Screen>
   );
 }

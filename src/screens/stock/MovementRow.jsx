@@ -7,10 +7,9 @@ import { Text } from '../../components/Text';
 import { getDocumentRoute } from '../../config/documents';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { useStockFormat } from '../../hooks/useStockFormat';
+import { useStockChangeFormat, useStockFormat } from '../../hooks/useStockFormat';
 import { useFormat } from '../../i18n/format';
 import { selectDocument } from '../../store/selectors';
-import { joinDetails } from '../../utils/text';
 
 /** By a movement's `kind`. `collection` holds its source document. */
 const MOVEMENT_KINDS = {
@@ -37,23 +36,24 @@ export function MovementRow({ movement, article, canOpenCounts }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const formatStock = useStockFormat();
+  const formatStockChange = useStockChangeFormat();
   const openScreen = useOpenScreen();
   const isNarrow = useIsNarrow();
   const { icon, tone, collection } = MOVEMENT_KINDS[movement.kind];
   const source = useSelector((state) => selectDocument(state, collection, movement.sourceId));
-  const direction = Math.sign(Number(movement.quantity));
-  const sign = ['−', '±', '+'][direction + 1];
   const canOpen = canOpenCounts || collection !== 'inventoryCounts';
 
   return (
     <ListRow
       leading={isNarrow ? null : <IconTile icon={icon} tone={tone} size={36} />}
       title={describeMovement(t, movement, source)}
-      subtitle={joinDetails(formatDateTime(movement.occurredAt), source?.supplierName ?? movement.byName)}
+      subtitle={[formatDateTime(movement.occurredAt), source?.supplierName ?? movement.byName]
+        .filter(Boolean)
+        .join('\n')}
       trailing={
         <RowAmount
-          amount={`${sign}${formatStock(movement.quantity.replace('-', ''), article)}`}
-          color={direction > 0 ? 'success' : 'text'}
+          amount={formatStockChange(movement.quantity, article)}
+          color={Number(movement.quantity) > 0 ? 'success' : 'text'}
         >
           <Text variant="caption" color="secondary" numeric>
             {`= ${formatStock(movement.balance, article)}`}

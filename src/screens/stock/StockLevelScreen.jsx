@@ -73,7 +73,7 @@ function LevelSummary({ article, level, incoming }) {
   );
 }
 
-function LevelFacts({ article, level, onEdit }) {
+function LevelFacts({ article, level, onEdit, onPrintLabel }) {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormat();
   const formatStock = useStockFormat();
@@ -101,6 +101,9 @@ function LevelFacts({ article, level, onEdit }) {
           label={t('stock.thresholds.edit')}
           onPress={onEdit}
         />
+      ) : null}
+      {onPrintLabel ? (
+        <Button compact variant="text" icon="qrcode" label={t('menu.labels')} onPress={onPrintLabel} />
       ) : null}
     </Card>
   );
@@ -184,6 +187,11 @@ function LevelDetails({ article, location }) {
               article={article}
               level={level}
               onEdit={canAct('storekeeper', 'admin') ? () => setIsEditing(true) : undefined}
+              onPrintLabel={
+                hasRole(membership, 'storekeeper', 'admin')
+                  ? () => openScreen('LabelPrint', { articleIds: [article.id] })
+                  : undefined
+              }
             />
             <StaleNotice result={movements} />
           </>

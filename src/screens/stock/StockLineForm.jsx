@@ -10,6 +10,7 @@ import { useFeedback } from '../../components/Feedback';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { Header } from '../../components/Header';
 import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -87,6 +88,7 @@ export function StockLineForm({
   title,
   editor,
   fields,
+  isRestored,
   stepsByPiece = false,
   offersOrderLists = false,
   footerNote,
@@ -123,19 +125,7 @@ export function StockLineForm({
   );
 
   if (editor.isScanning) {
-    return (
-      <LineScanner
-        lineCount={editor.lines.length}
-        renderLine={(articleId) => {
-          const line = editor.lines.find((entry) => entry.articleId === articleId);
-          return line ? renderLine(line) : null;
-        }}
-        onFound={({ article, pieceCount }) =>
-          editor.addLines([{ articleId: article.id, qty: String(pieceCount) }])
-        }
-        onClose={() => editor.setIsScanning(false)}
-      />
-    );
+    return <LineScanner editor={editor} renderLine={renderLine} onSearch={() => setOpenSheet('search')} />;
   }
 
   const renderSourceButton = (icon, label, onPress) => (
@@ -172,6 +162,7 @@ export function StockLineForm({
         getKey={(line) => line.articleId}
         header={
           <>
+            {isRestored ? <Notice icon="history" message={t('stock.lines.restored')} /> : null}
             {fields}
             <Row wrap gap="sm">
               {renderSourceButton('magnify', t('actions.search'), () => setOpenSheet('search'))}

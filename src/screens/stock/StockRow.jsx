@@ -9,10 +9,12 @@ import { getStockAlert } from '../../domain/stock';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useStockFormat } from '../../hooks/useStockFormat';
 import { useFormat } from '../../i18n/format';
+import { getStockRowValue } from '../../store/stock';
 import { ArticleTile } from '../catalogue/ArticleTile';
 
 /** `row` is one of `selectStockRows`, and `incoming` the pieces on order. */
-export function StockRow({ row: { article, level, value }, incoming, onPress }) {
+export function StockRow({ row, incoming, onPress }) {
+  const { article, level } = row;
   const { t } = useTranslation();
   const { formatMoney, formatPack } = useFormat();
   const formatStock = useStockFormat();
@@ -27,7 +29,7 @@ export function StockRow({ row: { article, level, value }, incoming, onPress }) 
       trailing={
         <RowAmount amount={formatStock(level.quantity, article)} color={hasAlert ? 'danger' : 'text'}>
           <Text variant="caption" color="secondary" numeric>
-            {formatMoney(value)}
+            {formatMoney(getStockRowValue(row))}
           </Text>
         </RowAmount>
       }

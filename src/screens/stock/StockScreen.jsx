@@ -8,24 +8,31 @@ import { StockShortcuts } from './StockShortcuts';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
-import { Chip, ChipRow, FilterChip } from '../../components/Chip';
+import { Chip, ChipRow } from '../../components/Chip';
 import { SearchField } from '../../components/forms/SearchField';
 import { Header } from '../../components/Header';
-import { Column } from '../../components/Layout';
-import { ActionSheet, buildOptions, OptionSheet } from '../../components/OptionSheet';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { ActionSheet } from '../../components/OptionSheet';
 import { Screen } from '../../components/Screen';
 import { EmptyState, NoResults, SkeletonRows } from '../../components/States';
 import { Eyebrow, Text } from '../../components/Text';
-import { sumMoney } from '../../domain/money';
 import { useActiveDocuments, useHasRole } from '../../hooks/useDocuments';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useFormat } from '../../i18n/format';
 import { selectCatalogueProgress, selectCurrency } from '../../store/selectors';
-import { selectIncomingQuantities, selectStockLocations, selectStockRows } from '../../store/stock';
+import {
+  getStockSearchText,
+  selectIncomingQuantities,
+  selectStockLocations,
+  selectStockRows,
+  sumStockRowValues,
+} from '../../store/stock';
 import { groupBy } from '../../utils/collections';
 import { joinDetails, splitSearchWords } from '../../utils/text';
 import { RefusedChangesNotice } from '../settings/RefusedChangesNotice';
+import { LocationChip } from '../stockReports/LocationChip';
 import { StockDownloadButton } from '../stockReports/StockDownloadButton';
 
 const FILTERS = { low: (row) => row.isLow, negative: (row) => row.isNegative };
@@ -34,20 +41,25 @@ function StockSummary({ rows, location }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const currency = useSelector(selectCurrency);
+  const openScreen = useOpenScreen();
+  const canSeeReports = useHasRole('storekeeper', 'approver', 'admin');
+  // The total values every row, so it follows the list's first frame.
+  const valuedRows = useDeferredValue(rows, null);
   const stockedRows = rows.filter((row) => Number(row.level.quantity) > 0);
   const articleCount = new Set(stockedRows.map((row) => row.article.id)).size;
 
   return (
-    <Card fill="brand">
+    <Card
+      fill="brand"
+      onPress={canSeeReports ? () => openScreen('StockReports', { locationId: location?.id }) : undefined}
+    >
       <Column>
-        <Eyebrow color="onBrandMuted">{t('stock.value')}</Eyebrow>
+        <Row spread>
+          <Eyebrow color="onBrandMuted">{t('stock.value')}</Eyebrow>
+          {canSeeReports ? <Icon name="chevron-right" size={18} color="onBrandMuted" /> : null}
+        </Row>
         <Text variant="display" color="onBrand" numeric>
-          {formatMoney(
-            sumMoney(
-              rows.map((row) => row.value),
-              currency,
-            ),
-          )}
+          {valuedRows ? formatMoney(sumStockRowValues(valuedRows, currency)) : '…'}
         </Text>
         <Text variant="caption" color="onBrandMuted">
           {joinDetails(
@@ -131,7 +143,6 @@ export function StockScreen({ navigation, route }) {
   const allRows = useSelector(selectStockRows);
   const incomingQuantities = useSelector(selectIncomingQuantities);
   const [typedText, setTypedText] = useState('');
-  const [isLocationOpen, setIsLocationOpen] = useState(false);
   const text = useDeferredValue(typedText);
   const list = useRef(null);
   const { filter, locationId } = route.params ?? {};
@@ -144,7 +155,9 @@ export function StockScreen({ navigation, route }) {
   const words = splitSearchWords(text);
   const locationRows = location ? allRows.filter((row) => row.location.id === location.id) : allRows;
   const matchingRows = locationRows.filter(
-    (row) => (!filter || FILTERS[filter](row)) && words.every((word) => row.searchText.includes(word)),
+    (row) =>
+      (!filter || FILTERS[filter](row)) &&
+      words.every((word) => getStockSearchText(row.article).includes(word)),
   );
   const rowsByLocation = groupBy(matchingRows, (row) => row.location.id);
   const sections = locations
@@ -190,11 +203,9 @@ export function StockScreen({ navigation, route }) {
           <SearchField label={t('stock.search')} value={typedText} onChange={setTypedText} />
           <ChipRow>
             {locations.length > 1 ? (
-              <FilterChip
-                label={t('nouns.location')}
-                value={location?.name}
-                onOpen={() => setIsLocationOpen(true)}
-                onClear={() => navigation.setParams({ locationId: undefined })}
+              <LocationChip
+                value={location?.id}
+                onChange={(id) => navigation.setParams({ locationId: id })}
               />
             ) : null}
             {Object.keys(FILTERS).map(renderFilterChip)}
@@ -230,15 +241,6 @@ export function StockScreen({ navigation, route }) {
         empty={<EmptyStock filter={filter} isSearching={words.length > 0} onClear={clearSearch} />}
         refresh={refresh}
       />
-      {isLocationOpen ? (
-        <OptionSheet
-          title={t('nouns.location')}
-          options={buildOptions(locations)}
-          value={locationId}
-          onSelect={(id) => navigation.setParams({ locationId: id })}
-          onClose={() => setIsLocationOpen(false)}
-        />
-      ) : null}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { StockFields, useStockInputFormat } from '../../components/stock/StockInput';
 import { Text } from '../../components/Text';
-import { createThresholdSchema } from '../../domain/stock';
+import { createThresholdSchema } from '../../domain/stockInput';
 import { useAction } from '../../hooks/useAction';
 import { setThresholds } from '../../store/stock';
 import { joinDetails } from '../../utils/text';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { z } from 'zod';
@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { NoteChip } from './NoteChip';
 import { ShortageSheet } from './ShortageSheet';
 import { StockLineForm } from './StockLineForm';
+import { useDraftAutosave, useInitialDraft } from './useStockFormDraft';
 import { useStockLines } from './useStockLines';
 import { Card } from '../../components/Card';
 import { SelectField } from '../../components/forms/SelectField';
@@ -17,7 +18,6 @@ import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { noteSchema } from '../../domain/inputs';
 import { coversLocation } from '../../domain/roles';
 import { useAction } from '../../hooks/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { selectMembership } from '../../store/selectors';
 import { selectStockLocations, writeOffStock } from '../../store/stock';
 
@@ -31,7 +31,7 @@ const resolver = zodResolver(
 export function WriteOffFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const runAction = useAction();
-  const initial = route.params ?? {};
+  const { key: draftKey, values: initial, isRestored } = useInitialDraft('writeOff', route.params);
   const membership = useSelector(selectMembership);
   const locations = useSelector(selectStockLocations).filter(({ id }) => coversLocation(membership, id));
   const form = useForm({
@@ -43,18 +43,15 @@ export function WriteOffFormScreen({ navigation, route }) {
     resolver,
   });
   const { control } = form;
-  const { locationId, reason } = useWatch({ control });
-  const { isDirty } = useFormState({ control });
+  const { locationId, reason, note } = useWatch({ control });
   const editor = useStockLines(initial.lines, locationId);
-  const { allowLeaving, discardSheet } = useDiscardGuard(
-    !editor.isScanning && (isDirty || editor.lines.length > 0),
-  );
+  const { releaseDraft, discardSheet } = useDraftAutosave(draftKey, { locationId, reason, note }, editor);
   const [unconfirmedValues, setUnconfirmedValues] = useState(null);
 
   async function saveWriteOff(values, allowNegativeStock) {
     const payload = { ...values, lines: editor.inputs, allowNegativeStock };
     if (await runAction(writeOffStock(payload), { message: t('writeOffs.saved') })) {
-      allowLeaving();
+      await releaseDraft();
       navigation.goBack();
     }
   }
@@ -67,6 +64,7 @@ export function WriteOffFormScreen({ navigation, route }) {
     <StockLineForm
       title={t('writeOffs.new')}
       editor={editor}
+      isRestored={isRestored}
       stepsByPiece
       fields={
         <Card>

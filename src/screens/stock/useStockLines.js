@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { sumMoney } from '../../domain/money';
 import {
+  addPieces,
   buildStockLine,
   listShortArticleIds,
   MAX_STOCK_LINE_COUNT,
@@ -40,6 +41,13 @@ export function useStockLines(initialInputs, locationId) {
         const isNew = (input) => !current.some((other) => other.articleId === input.articleId);
         const newInputs = mergeStockLines([], addedInputs).filter(isNew);
         return [...newInputs.slice(0, MAX_STOCK_LINE_COUNT - current.length), ...current];
+      }),
+    /** Adds `pieces` to the article's line, creating it if there is none, and moves it to the top. */
+    addQuantity: (articleId, pieces) =>
+      setInputs((current) => {
+        const otherInputs = current.filter((input) => input.articleId !== articleId);
+        const qty = addPieces(current.find((input) => input.articleId === articleId)?.qty ?? 0, pieces);
+        return otherInputs.length < MAX_STOCK_LINE_COUNT ? [{ articleId, qty }, ...otherInputs] : current;
       }),
     setQuantity: (articleId, qty) =>
       setInputs((current) =>

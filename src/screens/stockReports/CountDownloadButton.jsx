@@ -7,7 +7,7 @@ import { canSeeExpected } from '../../domain/counts';
 import { useDocumentExport } from '../../hooks/useDocumentExport';
 import { useDocument } from '../../hooks/useDocuments';
 import { useFileUri } from '../../hooks/useFileUri';
-import { useStockFormat } from '../../hooks/useStockFormat';
+import { useStockChangeFormat, useStockFormat } from '../../hooks/useStockFormat';
 import { useFormat } from '../../i18n/format';
 import { selectCountLines, selectCountSummary } from '../../store/counts';
 import { loadImage } from '../../store/printing';
@@ -21,6 +21,7 @@ function useCountDocument(count, showsExpected) {
   const { formatFullDateTime } = useDocumentExport();
   const { buildArticleCell, groupByCategory } = useArticleColumns();
   const formatStock = useStockFormat();
+  const formatStockChange = useStockChangeFormat();
   const isOutlet = useDocument('locations', count.locationId)?.type === 'outlet';
   const includeIfShown = (...items) => (showsExpected ? items : []);
 
@@ -28,7 +29,7 @@ function useCountDocument(count, showsExpected) {
     if (variance === null || variance === '0') return '';
     const isShort = variance.startsWith('-');
     return {
-      text: `${isShort ? '−' : '+'}${formatStock(variance.replace('-', ''), article)}`,
+      text: formatStockChange(variance, article),
       detail: formatMoney(varianceValue),
       isFlagged: isShort && !isOutlet,
     };

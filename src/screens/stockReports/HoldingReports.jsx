@@ -129,11 +129,7 @@ function HoldingReport({
           <ReportLineRow
             line={line}
             showsLocation={!filters.locationId}
-            quantityText={
-              line.piecesPerPack === 1 && !line.soldByWeight
-                ? t('counts.pieces', { count: Number(line.quantity) })
-                : formatStock(line.quantity, line)
-            }
+            quantityText={formatStock(line.quantity, line)}
             note={getNote?.(line)}
             amountColor={line.quantity.startsWith('-') ? 'danger' : undefined}
           />

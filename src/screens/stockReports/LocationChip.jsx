@@ -5,12 +5,12 @@ import { useSelector } from 'react-redux';
 import { FilterChip } from '../../components/Chip';
 import { buildOptions, OptionSheet } from '../../components/OptionSheet';
 import { useDocument } from '../../hooks/useDocuments';
-import { selectOwnLocations } from '../../store/selectors';
+import { selectStockLocations } from '../../store/stock';
 
-/** Filters by one of the member's locations. `value` is its id, or undefined. */
+/** Filters by a location whose stock the member sees. `value` is its id, or undefined. */
 export function LocationChip({ value, onChange }) {
   const { t } = useTranslation();
-  const locations = useSelector(selectOwnLocations);
+  const locations = useSelector(selectStockLocations);
   const selected = useDocument('locations', value);
   const [isOpen, setIsOpen] = useState(false);
   if (locations.length < 2 && !selected) return null;
@@ -27,6 +27,7 @@ export function LocationChip({ value, onChange }) {
         <OptionSheet
           title={t('nouns.location')}
           options={buildOptions(locations)}
+          value={value}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
         />

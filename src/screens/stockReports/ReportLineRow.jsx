@@ -6,9 +6,9 @@ import { useFormat } from '../../i18n/format';
 import { joinDetails } from '../../utils/text';
 import { ArticleTile } from '../catalogue/ArticleTile';
 
-/** A `line` of a stock report, which opens its article. `note` is a further line of text. */
+/** A `line` of a stock report, which opens its movements. `note` follows `quantityText`. */
 export function ReportLineRow({ line, showsLocation, quantityText, note, amountColor }) {
-  const { formatMoney } = useFormat();
+  const { formatMoney, formatPack } = useFormat();
   const openScreen = useOpenScreen();
   const isNarrow = useIsNarrow();
   const location = useDocument('locations', line.locationId);
@@ -16,9 +16,14 @@ export function ReportLineRow({ line, showsLocation, quantityText, note, amountC
     <ListRow
       leading={isNarrow ? null : <ArticleTile article={line} />}
       title={line.name}
-      subtitle={[joinDetails(quantityText, showsLocation && location?.name), note].filter(Boolean).join('\n')}
+      subtitle={[
+        joinDetails(formatPack(line), showsLocation && location?.name),
+        joinDetails(quantityText, note),
+      ]
+        .filter(Boolean)
+        .join('\n')}
       trailing={<RowAmount amount={formatMoney(line.value)} color={amountColor} />}
-      onPress={() => openScreen('Article', { articleId: line.articleId })}
+      onPress={() => openScreen('StockLevel', { articleId: line.articleId, locationId: line.locationId })}
     />
   );
 }

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { DownloadButton } from './DownloadButton';
 import { useArticleColumns } from './useArticleColumns';
 import { sumMoney } from '../../domain/money';
-import { buildStockLines } from '../../domain/stockReports';
 import { useDocumentExport } from '../../hooks/useDocumentExport';
 import { useDocument } from '../../hooks/useDocuments';
 import { useStockFormat } from '../../hooks/useStockFormat';
@@ -12,12 +11,11 @@ import { useFormat } from '../../i18n/format';
 import {
   selectCheckpoint,
   selectCurrency,
-  selectDocumentGetter,
-  selectDocuments,
   selectMembership,
   selectNow,
   selectToday,
 } from '../../store/selectors';
+import { getStockRowValue, selectStockRows } from '../../store/stock';
 import { groupBy, sortByName } from '../../utils/collections';
 import { joinDetails } from '../../utils/text';
 
@@ -35,10 +33,14 @@ export function StockDownloadButton({ locationId }) {
 
   /** One group per location and category. */
   function listGroups(state) {
-    const levels = selectDocuments(state, 'stockLevels').filter(
-      (level) => !locationId || level.locationId === locationId,
-    );
-    const lines = buildStockLines(levels, selectDocumentGetter(state), currency);
+    const lines = selectStockRows(state)
+      .filter(({ location }) => !locationId || location.id === locationId)
+      .map((row) => ({
+        ...row.level,
+        article: row.article,
+        unitCost: row.unitCost,
+        value: getStockRowValue(row),
+      }));
     const groups = [...groupBy(lines, (line) => line.locationId)].flatMap(([id, locationLines]) =>
       parts.groupByCategory(locationLines).map((group) => ({
         ...group,

@@ -8,10 +8,10 @@ import { SegmentedTabs } from '../../components/SegmentedTabs';
 const REPORTS = { value: StockValueReport, variance: VarianceReport, slowMovers: SlowMoversReport };
 
 /** The location and category `filters` carry over from one report to the next. */
-export function StockReportsScreen() {
+export function StockReportsScreen({ route }) {
   const { t } = useTranslation();
   const [reportName, setReportName] = useState('value');
-  const [filters, setFilters] = useState({});
+  const [filters, setFilters] = useState({ locationId: route.params?.locationId });
   const Report = REPORTS[reportName];
   const options = Object.keys(REPORTS).map((value) => ({ value, label: t(`stockReports.tabs.${value}`) }));
 

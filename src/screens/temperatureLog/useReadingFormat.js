@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../i18n/format';
+import { useTemperatureFormat } from '../../hooks/useTemperatureFormat';
 import { joinDetails } from '../../utils/text';
 
 export function useReadingFormat() {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const formatTemperature = useTemperatureFormat();
   return {
-    formatTemperature: (value) => `${formatNumber(value).replace('-', '−')}\u00a0°C`,
+    formatTemperature,
 
     formatSource: ({ source, deviceName }) =>
       source === 'bluetooth' ? (deviceName ?? t('temperatureLog.probe')) : t('temperatureLog.manual'),

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -11,7 +11,6 @@ import { buildOptions } from '../../components/OptionSheet';
 import { isWithinLimit } from '../../domain/approval';
 import { buildTransferDefaults, createTransferSchema } from '../../domain/transfers';
 import { useAction } from '../../hooks/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useActiveDocuments } from '../../hooks/useDocuments';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectDocumentGetter, selectMembership } from '../../store/selectors';
@@ -20,6 +19,7 @@ import { requestTransfer, selectTransfers } from '../../store/transfers';
 import { DocumentFilterChip } from '../catalogue/DocumentFilterChip';
 import { NoteChip } from '../stock/NoteChip';
 import { StockLineForm } from '../stock/StockLineForm';
+import { useDraftAutosave, useInitialDraft } from '../stock/useStockFormDraft';
 import { useStockLines } from '../stock/useStockLines';
 
 function TransferFields({ control }) {
@@ -74,21 +74,20 @@ export function TransferFormScreen({ navigation, route }) {
     transfers: useSelector(selectTransfers),
     getDocument: useSelector(selectDocumentGetter),
   };
-  const [defaultValues] = useState(() => buildTransferDefaults(route.params ?? {}, context));
+  const draft = useInitialDraft('transfer', route.params);
+  const [defaultValues] = useState(() => buildTransferDefaults(draft.values, context));
   const form = useForm({ defaultValues, resolver: zodResolver(createTransferSchema(membership)) });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
-  const editor = useStockLines(route.params?.lines, useWatch({ control, name: 'fromLocationId' }));
-  const { allowLeaving, discardSheet } = useDiscardGuard(
-    !editor.isScanning && (isDirty || editor.lines.length > 0),
-  );
+  const currentValues = useWatch({ control });
+  const editor = useStockLines(draft.values.lines, currentValues.fromLocationId);
+  const { releaseDraft, discardSheet } = useDraftAutosave(draft.key, currentValues, editor);
 
   const submit = form.handleSubmit(async (values) => {
     const result = await runAction(requestTransfer({ ...values, lines: editor.inputs }), {
       message: t('transfers.requested'),
     });
     if (!result) return;
-    allowLeaving();
+    await releaseDraft();
     navigation.replace('Transfer', { transferId: result.value });
   });
 
@@ -96,6 +95,7 @@ export function TransferFormScreen({ navigation, route }) {
     <StockLineForm
       title={t('transfers.new')}
       editor={editor}
+      isRestored={draft.isRestored}
       offersOrderLists
       fields={<TransferFields control={control} />}
       footerNote={

@@ -17,11 +17,11 @@ import { messageSchema } from '../../domain/inputs';
 import { canDecideTransfer } from '../../domain/transfers';
 import { useAction } from '../../hooks/useAction';
 import { useDocument } from '../../hooks/useDocuments';
-import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useFormat } from '../../i18n/format';
 import { selectDocuments, selectMembership, selectRefusedChanges } from '../../store/selectors';
 import { commentOnTransfer } from '../../store/transfers';
 import { joinDetails } from '../../utils/text';
+import { RefusalNotices } from '../settings/RefusalNotices';
 
 const STEPS = ['requested', 'approved', 'booked'];
 const EVENT_ICONS = {
@@ -125,8 +125,6 @@ function TransferThread({ transfer, canComment }) {
 /** What stands above a transfer's lines: its progress, what needs attention, and its messages. */
 export function TransferSummary({ transfer, permissions }) {
   const { t } = useTranslation();
-  const { formatError } = useFormat();
-  const openScreen = useOpenScreen();
   const refusals = useSelector(selectRefusedChanges).filter(
     (change) => change.payload?.transferId === transfer.id,
   );
@@ -134,16 +132,7 @@ export function TransferSummary({ transfer, permissions }) {
   return (
     <>
       <ProgressCard transfer={transfer} />
-      {refusals.map((change) => (
-        <Notice
-          key={change.id}
-          tone="danger"
-          icon="alert-circle-outline"
-          message={formatError(change.error)}
-          actionLabel={t('actions.review')}
-          onPress={() => openScreen('PendingChanges')}
-        />
-      ))}
+      <RefusalNotices refusals={refusals} />
       {transfer.isPending ? (
         <Notice tone="warning" icon="cloud-upload-outline" message={t('result.outcomes.draft')} />
       ) : null}

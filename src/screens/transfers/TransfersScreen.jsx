@@ -91,7 +91,7 @@ export function TransfersScreen() {
 
   function appendOpenCount(label, field, id) {
     const count = openTransfers.filter((transfer) => transfer[field] === id).length;
-    return count > 0 ? `${label} ${count}` : label;
+    return count > 0 ? `${label} (${count})` : label;
   }
 
   const emptyState = (
