@@ -1,4 +1,7 @@
-const { watchPlugins, ...iosPreset } = require('jest-expo/ios/jest-preset');
+const PRESETS = {
+  ios: require('jest-expo/ios/jest-preset'),
+  android: require('jest-expo/android/jest-preset'),
+};
 
 const TRANSPILED_PACKAGES = [
   '.*react-native.*',
@@ -11,6 +14,26 @@ const TRANSPILED_PACKAGES = [
   'gifted-charts-core',
   'standard-navigation',
 ];
+
+function createPhoneProject(platform, testPattern) {
+  const { watchPlugins, ...preset } = PRESETS[platform];
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: [testPattern],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeMocks.js'],
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`],
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+    },
+  };
+}
 
 /** `*.test.js` files test logic in plain Node. `*.test.jsx` files render under a phone's preset. */
 module.exports = {
@@ -28,21 +51,7 @@ module.exports = {
         ],
       },
     },
-    {
-      ...iosPreset,
-      displayName: 'ios',
-      roots: ['<rootDir>/src', '<rootDir>/test'],
-      testMatch: ['**/*.test.jsx'],
-      resolver: 'react-native-worklets/jest/resolver',
-      setupFilesAfterEnv: ['<rootDir>/test/setUpNativeMocks.js'],
-      transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`],
-      transform: {
-        ...iosPreset.transform,
-        '\\.[jt]sx?$': [
-          'babel-jest',
-          { caller: { name: 'metro', bundler: 'metro', platform: 'ios', supportsReactCompiler: true } },
-        ],
-      },
-    },
+    createPhoneProject('ios', '**/*.test.jsx'),
+    createPhoneProject('android', '**/screens.test.jsx'),
   ],
 };

@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { FeedbackProvider } from './components/Feedback';
+import { SheetHost } from './components/Sheet';
 import { useServices } from './config/services';
 import { createI18n, matchLanguage } from './i18n';
 import { createFormatters, FormatContext } from './i18n/format';
@@ -64,7 +65,9 @@ export function AppProviders({ children }) {
     <LanguageProvider>
       <ThemeContext value={theme}>
         <FeedbackProvider>
-          <PaperProvider theme={theme.paperTheme}>{children}</PaperProvider>
+          <PaperProvider theme={theme.paperTheme}>
+            <SheetHost>{children}</SheetHost>
+          </PaperProvider>
         </FeedbackProvider>
       </ThemeContext>
     </LanguageProvider>

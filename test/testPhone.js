@@ -20,6 +20,7 @@ export async function startPhone({
   const phone = {
     backend,
     services,
+    store,
     dispatch: store.dispatch,
     select: (selector, ...args) => selector(store.getState(), ...args),
     sync: () => store.dispatch(syncNow()),

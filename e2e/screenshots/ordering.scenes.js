@@ -128,9 +128,19 @@ test('scanning', async ({ openPhone, capture }) => {
   await phone.tap(t('barcodes.assignToArticle'));
   await capture(phone, 'scan-assign');
 
+  const storekeeperPhone = await openPhone('store@seeblick.example');
+  await storekeeperPhone.tap(t('menu.scan'));
+  await storekeeperPhone.scan('4006381333931');
+  await storekeeperPhone.tap(t('barcodes.assignToArticle'));
+  await storekeeperPhone.search('Butter, unsalted');
+  await storekeeperPhone.tapRow('Butter, unsalted');
+  await capture(storekeeperPhone, 'scan-piece-or-case');
+
   const deniedPhone = await openPhone(CHEF, { preview: { isCameraDenied: true } });
   await deniedPhone.tap(t('menu.scan'));
   await capture(deniedPhone, 'scan-denied');
+  await deniedPhone.tap(t('scan.typeCode'));
+  await capture(deniedPhone, 'scan-type-sheet');
 });
 
 test('orders and lists', async ({ openPhone, capture }) => {
@@ -189,6 +199,16 @@ test('transactions', async ({ openPhone, capture }) => {
   const phone = await openPhone('manager@seeblick.example');
   const { t } = phone;
   await phone.openFromMore(t('menu.transactions'));
+  await phone.tap(t('periods.custom'), 'tab');
+  await capture(phone, 'transactions-period-sheet');
+  await phone.tap(t('actions.close'));
+  await phone
+    .findText(t('transactions.netTotals'))
+    .evaluate((title) => title.scrollIntoView({ block: 'center' }));
+  await capture(phone, 'transactions-totals');
+  await scrollDown(phone, 500);
+  await capture(phone, 'transactions-documents');
+  await scrollDown(phone, -5000);
   await phone.tap(t('periods.previous'));
   await phone.expectText(t('transactions.others'));
   await capture(phone, 'transactions');

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '../theme';
 import { Icon } from './Icon';
+import { Pulse } from './Motion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -122,11 +123,16 @@ export function CountBadge({ count }) {
   const { colors } = useTheme();
   if (count === 0) return null;
   return (
-    <View aria-hidden style={[styles.badge, { backgroundColor: colors.action }]}>
+    <Pulse
+      aria-hidden
+      pulsesOnMount
+      trigger={count}
+      style={[styles.badge, { backgroundColor: colors.action }]}
+    >
       <Text variant="micro" color="onAction" maxFontSizeMultiplier={1.1}>
         {count > 99 ? '99+' : count}
       </Text>
-    </View>
+    </Pulse>
   );
 }
 

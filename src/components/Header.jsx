@@ -7,6 +7,9 @@ import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Eyebrow, Text } from './Text';
 
+// The title shares its row with up to three buttons. The platforms' own bars limit their titles too.
+const MAX_TITLE_FONT_SCALE = 1.15;
+
 /**
  * The top of a screen. A `large` one is for a tab and has no back button. `actions` are `IconButton`s, and
  * `children` stay fixed under the title: a search field, tabs, chips.
@@ -23,7 +26,12 @@ export function Header({ title, subtitle, eyebrow, large = false, actions, child
         )}
         <Column grow>
           {eyebrow ? <Eyebrow role={undefined}>{eyebrow}</Eyebrow> : null}
-          <Text variant={large ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+          <Text
+            variant={large ? 'title' : 'heading'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Text>
           {subtitle ? (

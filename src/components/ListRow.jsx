@@ -14,6 +14,7 @@ export function ListRow({
   leading,
   title,
   titleColor,
+  titleLineCount = 3,
   subtitle,
   trailing,
   control,
@@ -28,7 +29,7 @@ export function ListRow({
       <Container {...(onPress && { onPress, ...controlProps })} style={styles.main}>
         {leading}
         <Column grow style={styles.texts}>
-          <Text variant="label" color={titleColor} numberOfLines={3}>
+          <Text variant="label" color={titleColor} numberOfLines={titleLineCount}>
             {title}
           </Text>
           {subtitle ? (

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { createContext, use, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -14,6 +14,28 @@ import { Text } from './Text';
 
 const ENTERING_MILLISECONDS = 180;
 
+const SheetRegistryContext = createContext(null);
+
+/** Hides `children` from screen readers while a sheet covers them. Paper's modal hides only its own siblings. */
+export function SheetHost({ children }) {
+  const [sheetCount, setSheetCount] = useState(0);
+  const registerSheet = useCallback(() => {
+    setSheetCount((count) => count + 1);
+    return () => setSheetCount((count) => count - 1);
+  }, []);
+
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={sheetCount > 0}
+      importantForAccessibility={sheetCount > 0 ? 'no-hide-descendants' : 'auto'}
+      style={styles.host}
+    >
+      <SheetRegistryContext value={registerSheet}>{children}</SheetRegistryContext>
+    </View>
+  );
+}
+
 /**
  * A modal panel at the bottom, open for as long as it is rendered. Its content scrolls; a `tall` sheet has
  * a fixed height and brings its own list. It is drawn outside the navigator, so its children cannot use
@@ -23,6 +45,7 @@ export function Sheet({ title, subtitle, tall = false, footer, onClose, children
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { dismissMessage } = useFeedback();
+  const registerSheet = use(SheetRegistryContext);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xxl;
@@ -32,6 +55,8 @@ export function Sheet({ title, subtitle, tall = false, footer, onClose, children
     paddingBottom: Math.max(insets.bottom, keyboardHeight) + (tall && !footer ? 0 : spacing.lg),
     backgroundColor: colors[tall ? 'background' : 'surface'],
   };
+
+  useEffect(() => registerSheet(), [registerSheet]);
 
   // An earlier message would cover the sheet's last option.
   useEffect(() => dismissMessage(), [dismissMessage]);
@@ -83,6 +108,7 @@ export function Sheet({ title, subtitle, tall = false, footer, onClose, children
 }
 
 const styles = StyleSheet.create({
+  host: { flex: 1 },
   modal: { justifyContent: 'flex-end', marginTop: 0, marginBottom: 0 },
   container: { borderRadius: radii.sheet },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },

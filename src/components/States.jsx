@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { RowCard } from './Card';
 import { IconTile } from './Icon';
 import { Column, Row } from './Layout';
+import { Pulse } from './Motion';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
@@ -14,7 +15,9 @@ import { Text } from './Text';
 export function EmptyState({ icon, tone = 'primary', title, message, actionLabel, onAction }) {
   return (
     <Column gap="sm" align="center" style={styles.empty}>
-      <IconTile icon={icon} tone={tone} size={72} />
+      <Pulse trigger={icon} pulsesOnMount={tone === 'success'}>
+        <IconTile icon={icon} tone={tone} size={72} />
+      </Pulse>
       <Text variant="heading" align="center" role="heading" style={styles.emptyTitle}>
         {title}
       </Text>

@@ -5,6 +5,7 @@ import { LANGUAGES } from './languages';
 import { getDecimalPlaces } from '../domain/money';
 import { calculateBasePrice } from '../domain/prices';
 import { convertToLocalTime, getDatePart, getTimePart, shiftDate } from '../utils/dates';
+import { bindQuantities } from '../utils/text';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -88,10 +89,12 @@ export function createFormatters({ language, currency, timeZone, today, t }) {
 
     /** Takes an article or an order line. */
     formatPack: ({ packLabel, packSize, unit }) =>
-      packLabel ||
-      (Number(packSize) === 1
-        ? t('units.per', { unit: formatUnit(unit) })
-        : `${numbers.formatNumber(packSize)} ${formatUnit(unit)}`),
+      bindQuantities(
+        packLabel ||
+          (Number(packSize) === 1
+            ? t('units.per', { unit: formatUnit(unit) })
+            : `${numbers.formatNumber(packSize)} ${formatUnit(unit)}`),
+      ),
 
     formatBasePrice(unitPrice, { packSize, unit }) {
       const basePrice = calculateBasePrice(unitPrice, packSize);

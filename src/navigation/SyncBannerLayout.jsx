@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
@@ -10,6 +11,7 @@ import { selectPendingCount, selectSyncFailure } from '../store/selectors';
 import { selectSession } from '../store/session/sessionSlice';
 import { spacing, useTheme } from '../theme';
 
+const ENTERING_MILLISECONDS = 200;
 const FAILURE_TEXT_KEYS = {
   offline: 'sync.offline',
   unsupported_schema_version: 'sync.updateNeeded',
@@ -31,8 +33,9 @@ export function SyncBannerLayout({ children }) {
   return (
     <View style={styles.layout}>
       {hasBanner ? (
-        <View
+        <Animated.View
           aria-live="polite"
+          entering={FadeIn.duration(ENTERING_MILLISECONDS)}
           style={[styles.banner, { paddingTop: top, backgroundColor: colors.warningSoft }]}
         >
           {isExpired ? (
@@ -52,7 +55,7 @@ export function SyncBannerLayout({ children }) {
               }
             />
           )}
-        </View>
+        </Animated.View>
       ) : null}
       <TopBannerContext value={hasBanner}>{children}</TopBannerContext>
     </View>

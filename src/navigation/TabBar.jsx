@@ -24,6 +24,7 @@ export function useTabBarInset() {
 
 function Tab({ tab, isActive, onPress }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const badgeCount = useSelector((state) =>
     tab.route === 'Approvals' ? selectWaitingApprovals(state).length : 0,
   );
@@ -38,8 +39,8 @@ function Tab({ tab, isActive, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon name={tab.icon} size={23} color={color} />
+      <View style={[styles.indicator, { backgroundColor: isActive ? colors.brandControl : colors.brand }]}>
+        <Icon name={tab.icon} size={22} color={color} />
         <View style={styles.badgeAnchor}>
           <CountBadge count={badgeCount} />
         </View>
@@ -119,7 +120,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   label: { letterSpacing: 0 },
-  badgeAnchor: { position: 'absolute', top: 0, right: -8 },
+  indicator: { width: 44, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
+  badgeAnchor: { position: 'absolute', top: 0, right: 2 },
   scanGap: { width: SCAN_BUTTON_SIZE },
   scanRing: {
     position: 'absolute',

@@ -31,6 +31,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Puts no-break spaces inside quantities such as "6 × 1 L", so that a line does not end within one. */
+export function bindQuantities(text) {
+  return text.replace(/(\d ?[×x]) (?=\d)/g, '$1\u00a0').replace(/(\d) (?=\S)/g, '$1\u00a0');
+}
+
 export function getInitials(name) {
   return name
     .split(/\s+/)

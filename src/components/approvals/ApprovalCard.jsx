@@ -33,5 +33,5 @@ export function ApprovalCard({ leading, title, subtitle, amount, onOpen, childre
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, marginRight: spacing.xs },
 });

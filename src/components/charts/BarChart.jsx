@@ -22,9 +22,10 @@ export function BarChart({ bars, height = 84, onPressBar }) {
   const gap = columnWidth - barWidth;
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
   const labelStep = Math.ceil(bars.length / MAX_LABEL_COUNT);
+  const restingColor = bars.some((bar) => bar.isHighlighted) ? colors.chartMuted : colors.primary;
   const data = bars.map((bar) => ({
     value: Math.max(bar.value, (maxValue * MIN_BAR_HEIGHT) / height),
-    frontColor: bar.isHighlighted ? colors.action : colors.chartMuted,
+    frontColor: bar.isHighlighted ? colors.action : restingColor,
   }));
 
   return (

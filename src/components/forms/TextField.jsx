@@ -1,15 +1,25 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { fonts, radii, spacing, useTheme } from '../../theme';
+import { joinDetails } from '../../utils/text';
 import { Column } from '../Layout';
 import { Text } from '../Text';
 
 /** The label above a form control, and under it the error or else the hint. `error` is react-hook-form's. */
 export function FieldFrame({ label, hint, error, children }) {
   const { t } = useTranslation();
+  const errorText = error ? t(error.message) : null;
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (errorText && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(joinDetails(label, errorText), { queue: true });
+    }
+  }, [label, errorText]);
+
   return (
     <Column gap="xs">
       {label ? (
@@ -20,7 +30,7 @@ export function FieldFrame({ label, hint, error, children }) {
       {children}
       {error ? (
         <Text variant="captionStrong" color="danger" role="alert" aria-live="polite">
-          {t(error.message)}
+          {errorText}
         </Text>
       ) : null}
       {hint && !error ? (

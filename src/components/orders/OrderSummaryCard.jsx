@@ -70,7 +70,7 @@ export function OrderSummaryCard({ order, isSupplierUser = false }) {
       <Row aria-hidden gap="xs" align="flex-start">
         {listSteps(order, isSupplierUser).map((step) => (
           <Column key={step.name} gap="xs" grow>
-            <Meter trackColor="brandControl" segments={[{ share: step.share, color: 'action' }]} />
+            <Meter trackColor="brandControl" segments={[{ share: step.share, color: 'onBrandAccent' }]} />
             <Text variant="micro" color="onBrandMuted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {t(`orders.steps.${step.name}`)}
             </Text>

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectPastDecisions, selectWaitingApprovals, selectWaitingOrderTotal } from './approvalTypes';
+import {
+  APPROVAL_TYPES,
+  selectPastDecisions,
+  selectWaitingApprovals,
+  selectWaitingOrderTotal,
+} from './approvalTypes';
 import { BulkApprovalSheet } from './BulkApprovalSheet';
 import { IconButton } from '../../components/Button';
 import { CardList } from '../../components/CardList';
@@ -10,12 +15,16 @@ import { ChipChoice } from '../../components/Chip';
 import { Header } from '../../components/Header';
 import { IconTile } from '../../components/Icon';
 import { ListRow, RowAmount } from '../../components/ListRow';
+import { ReflowingItem } from '../../components/Motion';
 import { Screen } from '../../components/Screen';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { EmptyState, SkeletonRows } from '../../components/States';
 import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
 import { getDocumentRoute } from '../../config/documents';
+import { TRANSACTION_TYPES } from '../../config/transactionTypes';
 import { isPositive } from '../../domain/quantity';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useFormat } from '../../i18n/format';
@@ -33,18 +42,19 @@ function WaitingList() {
   const [chosenEntity, setChosenEntity] = useState(null);
   const entriesByEntity = groupBy(entries, (entry) => entry.type.entity);
   const entity = entriesByEntity.has(chosenEntity) ? chosenEntity : null;
+  const shownEntries = entity ? entriesByEntity.get(entity) : entries;
   const options = [
     { value: null, label: `${t('orders.filters.all')} ${entries.length}` },
-    ...[...entriesByEntity].map(([value, matches]) => ({
+    ...APPROVAL_TYPES.filter((type) => entriesByEntity.has(type.entity)).map(({ entity: value }) => ({
       value,
-      label: `${t(`approvals.types.${value}`)} ${matches.length}`,
+      label: `${t(`approvals.types.${value}`)} ${entriesByEntity.get(value).length}`,
     })),
   ];
 
   return (
     <CardList
       separate
-      items={entity ? entriesByEntity.get(entity) : entries}
+      items={shownEntries}
       header={
         <>
           {entriesByEntity.size > 1 ? (
@@ -53,7 +63,11 @@ function WaitingList() {
           <RefusedChangesNotice />
         </>
       }
-      renderItem={({ id, type: { Card }, document }) => <Card key={id} document={document} />}
+      renderItem={(entry) => (
+        <ReflowingItem key={entry.id} index={shownEntries.indexOf(entry)}>
+          <entry.type.Card document={entry.document} />
+        </ReflowingItem>
+      )}
       empty={
         hasReplica ? (
           <EmptyState
@@ -75,22 +89,24 @@ function DecisionList() {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormat();
   const openScreen = useOpenScreen();
+  const isNarrow = useIsNarrow();
   const refresh = usePullToRefresh();
 
   return (
     <CardList
       items={useSelector(selectPastDecisions)}
-      renderItem={({ id, type, title, amount, isApproved, byName, at }) => (
+      renderItem={({ id, type, title, number, amount, isApproved, byName, at }) => (
         <ListRow
           leading={
-            <IconTile
-              icon={isApproved ? 'check' : 'close'}
-              tone={isApproved ? 'success' : 'danger'}
-              size={36}
-            />
+            isNarrow ? null : (
+              <IconTile
+                icon={TRANSACTION_TYPES[type.entity].icon}
+                tone={TRANSACTION_TYPES[type.entity].tone}
+              />
+            )
           }
           title={title}
-          subtitle={`${byName}\n${formatDateTime(at)}`}
+          subtitle={`${t(`transactions.types.${type.entity}.singular`)} ${number ?? ''}`}
           trailing={
             <RowAmount amount={formatMoney(amount)}>
               <Tag
@@ -100,7 +116,11 @@ function DecisionList() {
             </RowAmount>
           }
           onPress={() => openScreen(...getDocumentRoute(type.entity, id))}
-        />
+        >
+          <Text variant="caption" color="secondary">
+            {joinDetails(byName, formatDateTime(at))}
+          </Text>
+        </ListRow>
       )}
       empty={
         <EmptyState
@@ -131,7 +151,8 @@ export function ApprovalsScreen() {
           title={t('menu.approvals')}
           eyebrow={joinDetails(
             t('approvals.waitingCount', { count: waitingCount }),
-            isPositive(orderTotal) && formatMoney(orderTotal),
+            // Beside a count that includes other types, the orders' total would read as the total of all.
+            orderCount === waitingCount && isPositive(orderTotal) && formatMoney(orderTotal),
           )}
           actions={
             orderCount > 1 ? (

@@ -57,6 +57,7 @@ export const orderApprovalType = {
       return {
         id: order.id,
         title: order.supplierName,
+        number: order.number,
         amount: order.total,
         isApproved: kind === 'approved',
         byName,

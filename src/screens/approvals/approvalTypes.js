@@ -21,6 +21,7 @@ import { transferApprovalType } from '../transfers/TransferApprovalCard';
  * @typedef {object} PastDecision
  * @property {string} id The document's id.
  * @property {string} title
+ * @property {string} [number]
  * @property {string} amount
  * @property {boolean} isApproved
  * @property {string} byName

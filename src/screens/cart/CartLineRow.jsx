@@ -22,7 +22,7 @@ import { addToCart, removeFromCart, setCartLines, setCartQuantity } from '../../
 import { selectCheaperArticles } from '../../store/catalogue';
 import { selectCurrency } from '../../store/selectors';
 import { spacing } from '../../theme';
-import { joinDetails } from '../../utils/text';
+import { bindQuantities, joinDetails } from '../../utils/text';
 import { CheaperArticlesSheet } from '../catalogue/CheaperArticlesCard';
 import { ShopItemRow } from '../punchOut/ShopItemRow';
 
@@ -166,7 +166,7 @@ export const CartLineRow = memo(function CartLineRow({ id, article, quantity, un
             icon="swap-horizontal"
             message={t('betterPrice.save', {
               amount: formatMoney(saving),
-              name: joinDetails(suggestion.article.name, suggestion.article.packLabel),
+              name: joinDetails(suggestion.article.name, bindQuantities(suggestion.article.packLabel)),
             })}
             actionLabel={t('betterPrice.swap')}
             onPress={() => setSheet({ name: 'swap', alternative: suggestion })}

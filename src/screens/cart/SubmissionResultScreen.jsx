@@ -48,7 +48,9 @@ function OrderOutcome({ orderId }) {
   if (!order) return null;
 
   const look = OUTCOME_LOOKS[order.status];
-  const hasOtherPrices = order.lines.some((line) => !isSameAmount(line.unitPrice, line.expectedUnitPrice));
+  const hasOtherPrices = order.lines.some(
+    (line) => line.expectedUnitPrice !== null && !isSameAmount(line.unitPrice, line.expectedUnitPrice),
+  );
   return (
     <Card onPress={() => openScreen('Order', { orderId })} style={styles.card}>
       <ListRow

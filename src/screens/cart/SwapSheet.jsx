@@ -13,11 +13,12 @@ import { selectCurrency } from '../../store/selectors';
 /** Replaces a cart `line` with a cheaper `alternative`, in the same base quantity or in whole packs. */
 export function SwapSheet({ line, alternative, onClose }) {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber, formatPack } = useFormat();
+  const { formatMoney, formatNumber, formatPack, formatUnit } = useFormat();
   const runAction = useAction();
   const currency = useSelector(selectCurrency);
   const { lines: previousLines } = useSelector(selectCart);
   const { article } = alternative;
+  const isSoldPerUnit = !article.packLabel && Number(article.packSize) === 1;
   const supplier = useDocument('suppliers', article.supplierId);
 
   const swap = (quantity) =>
@@ -27,7 +28,9 @@ export function SwapSheet({ line, alternative, onClose }) {
     });
   const actions = listSwapOptions(line, alternative, currency).map(({ quantity, saving }, index) => ({
     icon: index === 0 ? 'swap-horizontal' : 'package-variant-closed',
-    label: `${formatNumber(quantity)} × ${formatPack(article)}`,
+    label: isSoldPerUnit
+      ? `${formatNumber(quantity)} ${formatUnit(article.unit)}`
+      : `${formatNumber(quantity)} × ${formatPack(article)}`,
     detail: [
       index === 0 ? t('betterPrice.sameAmount') : t('betterPrice.wholePacks'),
       isPositive(saving)

@@ -12,7 +12,7 @@ import { Eyebrow, Text } from '../../components/Text';
 import { useDocument } from '../../hooks/useDocuments';
 import { useFormat } from '../../i18n/format';
 import { selectCheaperArticles } from '../../store/catalogue';
-import { joinDetails } from '../../utils/text';
+import { bindQuantities, joinDetails } from '../../utils/text';
 
 /** Lists `alternatives` from `selectCheaperArticles`. */
 export function CheaperArticlesSheet({ alternatives, onSelect, onClose }) {
@@ -55,7 +55,7 @@ function SuggestionCard({ alternative: { article, unitPrice, changeRatio }, onOp
           <Text variant="caption" color="secondary">
             {joinDetails(
               supplier?.name,
-              article.packLabel,
+              bindQuantities(article.packLabel),
               formatBasePrice(unitPrice, article),
               t('betterPrice.less', { percent: formatPercent(-changeRatio) }),
             )}

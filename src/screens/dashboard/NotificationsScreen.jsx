@@ -38,7 +38,8 @@ function NotificationRow({ notification }) {
 
   return (
     <ListRow
-      leading={<IconTile icon={look.icon} tone={readAt ? 'secondary' : look.tone} />}
+      leading={<IconTile icon={look.icon} tone={readAt ? 'secondary' : look.tone} size={36} />}
+      titleLineCount={5}
       title={t(`notifications.kinds.${kind}`, {
         replace: { ...params, date: params.date && formatDate(params.date) },
       })}

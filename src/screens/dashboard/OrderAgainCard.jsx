@@ -7,6 +7,7 @@ import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { scheduleDelivery } from '../../domain/delivery';
 import { useDocument } from '../../hooks/useDocuments';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useReorder } from '../../hooks/useReorder';
 import { useFormat } from '../../i18n/format';
@@ -22,6 +23,7 @@ const MAX_ORDER_COUNT = 2;
 function OrderAgainRow({ source, title, icon, onOpen }) {
   const { t } = useTranslation();
   const { formatLocalTime } = useFormat();
+  const isNarrow = useIsNarrow();
   const reorder = useReorder();
   const localNow = useSelector(selectLocalNow);
   const firstArticle = useDocument('articles', source.lines[0].articleId);
@@ -30,7 +32,7 @@ function OrderAgainRow({ source, title, icon, onOpen }) {
 
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone="accent" />}
+      leading={isNarrow ? null : <IconTile icon={icon} tone="accent" />}
       title={title}
       subtitle={
         cutOff

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { NewListSheet } from './NewListSheet';
 import { Button } from '../../components/Button';
-import { buildOptions, OptionSheet } from '../../components/OptionSheet';
+import { OptionSheet } from '../../components/OptionSheet';
 import { canEditOrderList } from '../../domain/orders';
 import { useAction } from '../../hooks/useAction';
 import { addToOrderList, selectOrderLists } from '../../store/orderLists';
@@ -23,7 +23,13 @@ export function AddToListSheet({ article, onClose }) {
     <OptionSheet
       title={t('orderLists.addTo')}
       subtitle={article.name}
-      options={buildOptions(lists)}
+      options={lists.map((list) => ({
+        value: list.id,
+        label: list.name,
+        detail: t('counts.articles', { count: list.lines.length }),
+        icon: 'playlist-check',
+        tone: 'accent',
+      }))}
       footer={
         <Button
           variant="outline"

@@ -6,7 +6,7 @@ import { useDocument } from '../../hooks/useDocuments';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useFormat } from '../../i18n/format';
-import { joinDetails } from '../../utils/text';
+import { bindQuantities, joinDetails } from '../../utils/text';
 import { ArticleTile } from '../catalogue/ArticleTile';
 
 /** The icon of an order's first article, which tells a fish order from a linen order at a glance. */
@@ -24,7 +24,7 @@ export function OrderRow({ order }) {
     <ListRow
       leading={isNarrow ? null : <OrderTile order={order} />}
       title={order.supplierName}
-      subtitle={`${joinDetails(order.number, t('counts.articles', { count: order.lines.length }))}\n${t('orders.deliveryOn', { date: formatDay(order.deliveryDate) })}`}
+      subtitle={`${joinDetails(order.number, bindQuantities(t('counts.articles', { count: order.lines.length })))}\n${t('orders.deliveryOn', { date: formatDay(order.deliveryDate) })}`}
       trailing={
         <RowAmount amount={formatMoney(order.total)}>
           <OrderStatusTag order={order} />

@@ -17,6 +17,7 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { PendingResult } from '../../components/States';
 import { calculateOrderTotals } from '../../domain/money';
 import { useDocument, useHasRole } from '../../hooks/useDocuments';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServerData } from '../../hooks/useServerData';
@@ -55,12 +56,13 @@ function HotelOrderDetails({ order }) {
   const refresh = usePullToRefresh();
   const currency = useSelector(selectCurrency);
   const footer = useOrderFooter(order);
+  const numberTitle = useIsNarrow() ? order.number : t('orders.title', { number: order.number });
 
   return (
     <Screen
       header={
         <Header
-          title={order.number ? t('orders.title', { number: order.number }) : t('orders.newOrder')}
+          title={order.number ? numberTitle : t('orders.newOrder')}
           subtitle={joinDetails(order.supplierName, order.locationName)}
           actions={<OrderHeaderActions order={order} />}
         />

@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { getChangeSubject, REOPEN_ACTIONS } from './changeDescriptions';
+import { getChangeLook, getChangeSubject, getChangeText, REOPEN_ACTIONS } from './changeDescriptions';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
+import { IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
-import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
@@ -73,29 +73,32 @@ function ChangeCard({ change }) {
   const { formatDateTime, formatError } = useFormat();
   const getDocument = useSelector(selectDocumentGetter);
   const isWaiting = useSelector(selectWaitingChanges).has(change);
+  const { icon, tone } = getChangeLook(change);
+  const text = getChangeText(change);
 
   return (
     <Card>
-      <Column>
-        <Text variant="label">{t(`changes.${change.entity}.${change.op}`)}</Text>
-        <Text variant="caption" color="secondary">
-          {joinDetails(getChangeSubject(change, getDocument), formatDateTime(change.createdAt))}
+      <Row>
+        <IconTile icon={icon} tone={tone} />
+        <Column grow>
+          <Text variant="label">{t(`changes.${change.entity}.${change.op}`)}</Text>
+          <Text variant="caption" color="secondary">
+            {joinDetails(getChangeSubject(change, getDocument), formatDateTime(change.createdAt))}
+          </Text>
+        </Column>
+      </Row>
+      {text ? (
+        <Text variant="caption" selectable>
+          {t('text.quoted', { text })}
         </Text>
-      </Column>
+      ) : null}
       {change.state === 'refused' ? (
         <>
           <Notice tone="danger" icon="alert-circle-outline" message={formatError(change.error)} />
           <RefusalActions key={change.id} change={change} />
         </>
-      ) : (
-        <Row>
-          <Tag
-            tone="warning"
-            icon="cloud-upload-outline"
-            label={isWaiting ? t('sync.waitsForRefused') : t('orders.status.draft')}
-          />
-        </Row>
-      )}
+      ) : null}
+      {isWaiting ? <Notice tone="warning" icon="timer-sand" message={t('sync.waitsForRefused')} /> : null}
     </Card>
   );
 }

@@ -30,7 +30,7 @@ export function useArticleColumns() {
       [t('nouns.category'), getCategoryName],
       [t('nouns.article'), (line) => getArticle(line).name],
       [t('downloads.columns.sku'), (line) => getArticle(line).sku],
-      [t('downloads.columns.pack'), (line) => formatPack(getArticle(line))],
+      [t('downloads.columns.pack'), (line) => formatPack(getArticle(line)).replaceAll('\u00a0', ' ')],
       [
         t('downloads.columns.unit'),
         (line) => formatUnit(getArticle(line).soldByWeight ? getArticle(line).unit : 'piece'),

@@ -15,7 +15,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServerData } from '../../hooks/useServerData';
 import { useFormat } from '../../i18n/format';
 import { selectToday } from '../../store/selectors';
-import { joinDetails } from '../../utils/text';
+import { bindQuantities, joinDetails } from '../../utils/text';
 
 /** Covers the last seven days, or the report filter in the parameter `query`. */
 export function PriceChangesScreen({ route }) {
@@ -46,14 +46,21 @@ export function PriceChangesScreen({ route }) {
         renderItem={(change) => (
           <ListRow
             title={change.name}
-            subtitle={`${joinDetails(change.supplierName, change.packLabel)}\n${t('priceChanges.was', { price: formatUnitPrice(change.previousPrice), date: formatDate(change.date, 'medium') })}`}
+            subtitle={joinDetails(change.supplierName, bindQuantities(change.packLabel))}
             trailing={
               <RowAmount amount={formatUnitPrice(change.unitPrice)}>
                 <ChangeTag ratio={calculateChangeRatio(change.previousPrice, change.unitPrice)} />
               </RowAmount>
             }
             onPress={() => openScreen('Article', { articleId: change.articleId })}
-          />
+          >
+            <Text variant="caption" color="secondary">
+              {t('priceChanges.was', {
+                price: formatUnitPrice(change.previousPrice),
+                date: formatDate(change.date, 'medium'),
+              })}
+            </Text>
+          </ListRow>
         )}
         empty={
           report.data ? (

@@ -6,12 +6,12 @@ import { BreakdownCard, DIMENSIONS } from './BreakdownCard';
 import { BudgetsSheet } from './BudgetsSheet';
 import { ExportButton } from './ExportButton';
 import { TransactionRow } from './TransactionRow';
+import { TypeSummary } from './TypeSummary';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
-import { ChipChoice, ChipRow, FilterChip } from '../../components/Chip';
+import { ChipRow, FilterChip } from '../../components/Chip';
 import { Header } from '../../components/Header';
 import { Row } from '../../components/Layout';
-import { DetailRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import {
   EmptyState,
@@ -31,30 +31,6 @@ import { usePagedServerData, useServerData } from '../../hooks/useServerData';
 import { useFormat } from '../../i18n/format';
 import { selectToday } from '../../store/selectors';
 import { groupBy } from '../../utils/collections';
-
-function ListSummary({ totals, type, onTypeChange }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  const types = Object.keys(TRANSACTION_TYPES);
-  const options = [
-    { value: null, label: t('orders.filters.all') },
-    ...types.map((value) => ({ value, label: t(`transactions.types.${value}.plural`) })),
-  ];
-  return (
-    <>
-      {types.length > 1 ? <ChipChoice options={options} value={type} onChange={onTypeChange} /> : null}
-      {totals
-        .filter((total) => total.count > 0 && TRANSACTION_TYPES[total.type])
-        .map((total) => (
-          <DetailRow
-            key={total.type}
-            label={`${t(`transactions.types.${total.type}.plural`)} (${total.count})`}
-            value={formatMoney(total.amount)}
-          />
-        ))}
-    </>
-  );
-}
 
 /** Period, then bar, then slices: each choice narrows everything below it, down to the documents. */
 export function TransactionsScreen({ route }) {
@@ -155,7 +131,7 @@ export function TransactionsScreen({ route }) {
                 onPress={() => openScreen('PriceChanges', { query })}
               />
             </Row>
-            <ListSummary totals={transactions.data?.totals ?? []} type={type} onTypeChange={setType} />
+            <TypeSummary totals={transactions.data?.totals ?? []} type={type} onTypeChange={setType} />
           </>
         }
         renderItem={(transaction) => <TransactionRow transaction={transaction} />}
