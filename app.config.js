@@ -1,3 +1,5 @@
+const permissionTexts = require('./src/i18n/permissionTexts.json');
+
 // A customer build sets these in its environment and needs no code change.
 const APP_NAME = process.env.APP_NAME ?? 'Purser';
 const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.purser.mobile';
@@ -10,7 +12,18 @@ function getSecureHost(url) {
   return url?.startsWith('https://') ? new URL(url).hostname : undefined;
 }
 
-const CAMERA_PERMISSION = `${APP_NAME} uses the camera to scan barcodes and to take photos.`;
+/** Returns the texts of the iOS permission prompts in `language`, by Info.plist key. */
+function getPermissionTexts(language) {
+  return Object.fromEntries(
+    Object.entries(permissionTexts[language]).map(([key, text]) => [
+      key,
+      text.replace('{{appName}}', APP_NAME),
+    ]),
+  );
+}
+
+const LANGUAGE_CODES = Object.keys(permissionTexts);
+const DEFAULT_PERMISSION_TEXTS = getPermissionTexts('en');
 
 module.exports = {
   name: APP_NAME,
@@ -21,6 +34,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${APP_ASSET_DIRECTORY}/icon.png`,
+  locales: Object.fromEntries(LANGUAGE_CODES.map((code) => [code, { ios: getPermissionTexts(code) }])),
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     associatedDomains: PASSKEY_DOMAIN ? [`webcredentials:${PASSKEY_DOMAIN}`] : undefined,
@@ -39,7 +53,7 @@ module.exports = {
     [
       'expo-camera',
       {
-        cameraPermission: CAMERA_PERMISSION,
+        cameraPermission: DEFAULT_PERMISSION_TEXTS.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
@@ -48,8 +62,8 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        photosPermission: `${APP_NAME} uses the photos that you choose for articles, logos and delivery notes.`,
-        cameraPermission: CAMERA_PERMISSION,
+        photosPermission: DEFAULT_PERMISSION_TEXTS.NSPhotoLibraryUsageDescription,
+        cameraPermission: DEFAULT_PERMISSION_TEXTS.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],
@@ -57,10 +71,10 @@ module.exports = {
       'react-native-ble-plx',
       {
         neverForLocation: true,
-        bluetoothAlwaysPermission: `${APP_NAME} uses Bluetooth to read a temperature probe.`,
+        bluetoothAlwaysPermission: DEFAULT_PERMISSION_TEXTS.NSBluetoothAlwaysUsageDescription,
       },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LANGUAGE_CODES }],
     '@react-native-community/datetimepicker',
     './plugins/withLargeAsyncStorage',
   ],
