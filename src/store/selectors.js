@@ -1,6 +1,7 @@
 // The selectors that every feature builds on. Documents come from the replica with the queue projected.
 import { createSelector } from '@reduxjs/toolkit';
 
+import { collapseCountEntries } from '../domain/counts';
 import { isPriceLive } from '../domain/prices';
 import { projectChanges } from '../domain/projections';
 import { findBlockedChanges, isBackgroundChange, isUnsent } from '../domain/queue';
@@ -105,7 +106,7 @@ export const selectArePricesLive = (state) =>
   });
 
 export const selectUnsentChanges = createSelector([selectChanges], (changes) =>
-  changes.filter((change) => isUnsent(change) && !isBackgroundChange(change)),
+  collapseCountEntries(changes.filter((change) => isUnsent(change) && !isBackgroundChange(change))),
 );
 export const selectRefusedChanges = createSelector([selectChanges], (changes) =>
   changes.filter((change) => change.state === 'refused'),
