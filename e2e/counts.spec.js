@@ -89,8 +89,10 @@ test(
     const storekeeper = await openPhone(STOREKEEPER);
     await openCount(storekeeper);
     await expect(storekeeper.page.getByRole('img', { name: 'Signature of General manager' })).toBeVisible();
-    await storekeeper.expectText('Butter');
-    await expect(storekeeper.findControl(/Butter|Scan & go/)).toHaveCount(0);
+    await storekeeper.expectNoText('Scan & go');
+    await storekeeper.tapRow('Butter');
+    await storekeeper.expectText('Movements');
+    await expect(storekeeper.page.getByRole('dialog')).toHaveCount(0);
   },
 );
 

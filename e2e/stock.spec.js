@@ -113,7 +113,7 @@ test('a transfer from an order list survives a restart, and is gone once it is r
   openPhone,
 }) => {
   const { tonic } = await setUpStock(hotel);
-  const lines = [{ articleId: tonic.id, quantity: '2' }];
+  const lines = [{ id: randomUUID(), articleId: tonic.id, quantity: '2' }];
   await hotel.admin.post('/order-lists', { name: 'Bar refill', shared: true, lines });
   const phone = await openPhone(STOREKEEPER);
   await openForm(phone, 'Request transfer');

@@ -78,7 +78,7 @@ export function findMeasurement(receipt, line, kind) {
   return receipt.measurements.find((entry) => entry.lineId === line.id && entry.kind === kind);
 }
 
-export function isDeviatingLine(receipt, line) {
+function isDeviatingLine(receipt, line) {
   return line.reason !== null || Boolean(findMeasurement(receipt, line, 'temperature')?.isDeviation);
 }
 

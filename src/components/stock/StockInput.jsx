@@ -2,20 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { addPieces } from '../../domain/stock';
 import { createStockInputSchema, splitStockInput } from '../../domain/stockInput';
 import { hasCases } from '../../domain/stockLevels';
 import { useFormat } from '../../i18n/format';
-import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
 import { FormSheet } from '../forms/FormSheet';
 import { TextField } from '../forms/TextField';
-import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
+import { Stepper } from '../QuantityStepper';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 /** Returns `buildInitialValue(quantity, article)` for a `StockFields` of a form. */
 export function useStockInputFormat() {
@@ -98,39 +95,19 @@ function StockQuantitySheet({ article, value, onSubmit, onClose }) {
 
 /** `value` is in pieces and `text` is its formatted form. A step is one pack, or with `stepsByPiece` one piece. */
 export function StockStepper({ article, value, text, stepsByPiece = false, onChange }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const [isTyping, setIsTyping] = useState(false);
-  const { name } = article;
   const step = stepsByPiece ? 1 : article.piecesPerPack;
-  const canDecrease = Number(value) > 0;
 
   return (
-    <View style={[styles.stepper, { backgroundColor: colors.primarySoft }]}>
-      <Touchable
-        label={t('quantity.decrease', { name })}
-        disabled={!canDecrease}
-        onPress={() => onChange(addPieces(value, -step))}
-        style={styles.step}
-      >
-        <Icon name="minus" size={18} color={canDecrease ? 'primary' : 'borderStrong'} />
-      </Touchable>
-      <Touchable
-        label={t('quantity.edit', { name, quantity: text })}
-        onPress={() => setIsTyping(true)}
-        style={styles.value}
-      >
-        <Text variant="strong" color="primary" numeric maxFontSizeMultiplier={1.3}>
-          {text}
-        </Text>
-      </Touchable>
-      <Touchable
-        label={t('quantity.increase', { name })}
-        onPress={() => onChange(addPieces(value, step))}
-        style={styles.step}
-      >
-        <Icon name="plus" size={18} />
-      </Touchable>
+    <>
+      <Stepper
+        name={article.name}
+        text={text}
+        canDecrease={Number(value) > 0}
+        onDecrease={() => onChange(addPieces(value, -step))}
+        onIncrease={() => onChange(addPieces(value, step))}
+        onEdit={() => setIsTyping(true)}
+      />
       {isTyping ? (
         <StockQuantitySheet
           article={article}
@@ -139,22 +116,6 @@ export function StockStepper({ article, value, text, stepsByPiece = false, onCha
           onClose={() => setIsTyping(false)}
         />
       ) : null}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: { height: TOUCH_TARGET_SIZE, flexDirection: 'row', borderRadius: radii.control },
-  step: {
-    width: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-  },
-  value: {
-    minWidth: 2 * TOUCH_TARGET_SIZE,
-    marginHorizontal: -spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

@@ -76,7 +76,8 @@ export const countApprovalType = {
       .filter((count) => count.status === 'approved')
       .map((count) => ({
         id: count.id,
-        title: joinDetails(count.locationName, count.number),
+        title: count.locationName,
+        number: count.number,
         amount: calculateVarianceValue(count, currency),
         isApproved: true,
         byName: count.signedByName,

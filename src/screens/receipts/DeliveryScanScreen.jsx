@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useOpenDelivery } from './useOpenDelivery';
-import { Button } from '../../components/Button';
 import { useFeedback } from '../../components/Feedback';
 import { OptionSheet } from '../../components/OptionSheet';
-import { Scanner, TypeCodeSheet } from '../../components/scanning/Scanner';
-import { Screen } from '../../components/Screen';
+import { ScannerLayout } from '../../components/scanning/ScannerLayout';
 import { useServices } from '../../config/services';
 import { findDeliveries } from '../../domain/deliveries';
 import { nameSchema } from '../../domain/inputs';
@@ -31,7 +29,6 @@ export function DeliveryScanScreen({ navigation }) {
   const orders = useSelector(selectOrders);
   const expectedOrders = useSelector(selectExpectedOrders);
   const deliveryNotes = useSelector(selectDeliveryNotes);
-  const [isTyping, setIsTyping] = useState(false);
   // `{ title, subtitle, matches }` of the open sheet.
   const [choice, setChoice] = useState(null);
   // The camera reports a code several times before the screen has changed.
@@ -72,30 +69,14 @@ export function DeliveryScanScreen({ navigation }) {
   }
 
   return (
-    <Screen
-      topColor="camera"
-      footer={
-        <Button
-          variant="outline"
-          icon="keyboard-outline"
-          label={t('deliveries.typeNumber')}
-          onPress={() => setIsTyping(true)}
-        />
-      }
+    <ScannerLayout
+      title={t('deliveries.scanTitle')}
+      subtitle={t('deliveries.scanHint')}
+      typeLabel={t('deliveries.typeNumber')}
+      codeLabel={t('deliveries.number')}
+      isPaused={choice !== null}
+      onScan={handleScan}
     >
-      <Scanner
-        title={t('deliveries.scanTitle')}
-        subtitle={t('deliveries.scanHint')}
-        isPaused={isTyping || choice !== null}
-        onScan={handleScan}
-      />
-      {isTyping ? (
-        <TypeCodeSheet
-          label={t('deliveries.number')}
-          onScan={handleScan}
-          onClose={() => setIsTyping(false)}
-        />
-      ) : null}
       {choice ? (
         <OptionSheet
           title={choice.title}
@@ -113,6 +94,6 @@ export function DeliveryScanScreen({ navigation }) {
           onClose={() => setChoice(null)}
         />
       ) : null}
-    </Screen>
+    </ScannerLayout>
   );
 }

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useAddSubstitute } from './useAddSubstitute';
-import { Button } from '../../components/Button';
 import { ActionSheet } from '../../components/OptionSheet';
-import { Scanner, TypeCodeSheet } from '../../components/scanning/Scanner';
-import { Screen } from '../../components/Screen';
+import { ScannerLayout } from '../../components/scanning/ScannerLayout';
 import { useServices } from '../../config/services';
 import { getAssignableCode, parseBarcode } from '../../domain/barcode';
 import { readLabelFields, updateDraftLine } from '../../domain/receiptDraft';
@@ -24,7 +22,6 @@ export function ReceiptScanScreen({ navigation, route }) {
   const runAction = useAction();
   const addArticle = useAddSubstitute(orderId);
   const lines = useSelector((state) => selectDraftLines(state, orderId));
-  const [isTyping, setIsTyping] = useState(false);
   // `{ name, scan, article }`: the open sheet, and the scan that it is about.
   const [step, setStep] = useState(null);
   // The camera reports a code several times before the screen has changed.
@@ -58,24 +55,12 @@ export function ReceiptScanScreen({ navigation, route }) {
   }
 
   return (
-    <Screen
-      topColor="camera"
-      footer={
-        <Button
-          variant="outline"
-          icon="keyboard-outline"
-          label={t('scan.typeCode')}
-          onPress={() => setIsTyping(true)}
-        />
-      }
+    <ScannerLayout
+      title={t('receipts.scanArticle')}
+      subtitle={t('receipts.scanHint')}
+      isPaused={step !== null}
+      onScan={handleScan}
     >
-      <Scanner
-        title={t('receipts.scanArticle')}
-        subtitle={t('receipts.scanHint')}
-        isPaused={isTyping || step !== null}
-        onScan={handleScan}
-      />
-      {isTyping ? <TypeCodeSheet onScan={handleScan} onClose={() => setIsTyping(false)} /> : null}
       {step?.name === 'notOrdered' ? (
         <ActionSheet
           title={t('receipts.notOrdered')}
@@ -112,6 +97,6 @@ export function ReceiptScanScreen({ navigation, route }) {
           onClose={closeStep}
         />
       ) : null}
-    </Screen>
+    </ScannerLayout>
   );
 }

@@ -87,6 +87,7 @@ export const transferApprovalType = {
       return {
         id: transfer.id,
         title: getTransferTitle(transfer),
+        number: transfer.number,
         amount: transfer.value,
         isApproved: status === 'approved',
         byName,
