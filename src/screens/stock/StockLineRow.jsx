@@ -81,10 +81,14 @@ export function EditableStockLineRow({
         <Text variant="caption" color="secondary">
           {joinDetails(
             formatPack(line),
-            detail,
             available && !isShort && t('stock.available', { quantity: available }),
           )}
         </Text>
+        {detail ? (
+          <Text variant="caption" color="secondary">
+            {detail}
+          </Text>
+        ) : null}
         {isShort ? (
           <Text variant="captionStrong" color="danger">
             {Number(level.quantity) > 0

@@ -6,7 +6,7 @@ import { useFormat } from '../../i18n/format';
 import { joinDetails } from '../../utils/text';
 import { ArticleTile } from '../catalogue/ArticleTile';
 
-/** A `line` of a stock report, which opens its movements. `note` follows `quantityText`. */
+/** A `line` of a stock report, which opens its movements. `note` is a further line of text. */
 export function ReportLineRow({ line, showsLocation, quantityText, note, amountColor }) {
   const { formatMoney, formatPack } = useFormat();
   const openScreen = useOpenScreen();
@@ -16,10 +16,7 @@ export function ReportLineRow({ line, showsLocation, quantityText, note, amountC
     <ListRow
       leading={isNarrow ? null : <ArticleTile article={line} />}
       title={line.name}
-      subtitle={[
-        joinDetails(formatPack(line), showsLocation && location?.name),
-        joinDetails(quantityText, note),
-      ]
+      subtitle={[joinDetails(formatPack(line), showsLocation && location?.name), quantityText, note]
         .filter(Boolean)
         .join('\n')}
       trailing={<RowAmount amount={formatMoney(line.value)} color={amountColor} />}

@@ -37,7 +37,7 @@ function TransferFields({ control }) {
           <SelectField
             control={control}
             name="fromLocationId"
-            label={t('forms.from')}
+            label={t('transfers.from')}
             options={buildOptions([...locations, ...closedLocations])}
           />
         </Column>

@@ -167,7 +167,7 @@ export function TransferFacts({ transfer }) {
   return (
     <>
       <Card title={t('nouns.details')}>
-        <DetailRow label={t('forms.from')} value={transfer.fromLocationName} />
+        <DetailRow label={t('transfers.from')} value={transfer.fromLocationName} />
         <DetailRow label={t('transfers.to')} value={transfer.toLocationName} />
         {costCentre ? <DetailRow label={t('nouns.costCentre')} value={costCentre.name} /> : null}
       </Card>

@@ -33,6 +33,11 @@ function TransferRow({ transfer, direction }) {
   const openScreen = useOpenScreen();
   const isNarrow = useIsNarrow();
   const isIncoming = direction === 'in';
+  const details = [transfer.requesterName, t('counts.articles', { count: transfer.lines.length })];
+  const subtitleLines = [
+    ...(isNarrow ? details : [joinDetails(...details)]),
+    formatDateTime(transfer.createdAt),
+  ];
   const tile = (
     <IconTile
       icon={isIncoming ? 'tray-arrow-down' : 'tray-arrow-up'}
@@ -48,7 +53,7 @@ function TransferRow({ transfer, direction }) {
           ? t('transfers.fromName', { name: transfer.fromLocationName })
           : t('transfers.toName', { name: transfer.toLocationName })
       }
-      subtitle={`${joinDetails(transfer.requesterName, t('counts.articles', { count: transfer.lines.length }))}\n${formatDateTime(transfer.createdAt)}`}
+      subtitle={subtitleLines.join('\n')}
       trailing={
         <RowAmount amount={formatMoney(transfer.value)}>
           <TransferStatusTag transfer={transfer} />
