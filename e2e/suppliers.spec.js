@@ -4,7 +4,14 @@ import Papa from 'papaparse';
 
 import { expect, test } from './support/fixtures';
 import { APPROVER, EMPTY_HOTEL_ADMIN, REQUESTER, STOREKEEPER } from './support/hotel';
-import { addSupplierUser, attachPdf, pickDate, receiveInFull, SUPPLIER_USER } from './support/supplier';
+import {
+  addSupplierUser,
+  attachPdf,
+  attachPhoto,
+  pickDate,
+  receiveInFull,
+  SUPPLIER_USER,
+} from './support/supplier';
 import { shiftDate } from '../src/utils/dates';
 
 test(
@@ -193,19 +200,55 @@ test('an invoice over two orders is rejected for its price, and recorded again',
   await expect.poll(listOutcomes).toEqual(['approved 116.90', 'rejected 107.50']);
 });
 
+async function startInvoice(hotel, server, openPhone) {
+  await addSupplierUser(hotel);
+  const order = await hotel.submitOrder([hotel.butter, '2']);
+  await receiveInFull(server, order);
+  const supplier = await openPhone(SUPPLIER_USER);
+  await supplier.tapRow(`Order ${order.number}`);
+  await supplier.tap('Record invoice');
+  await supplier.fill('Invoice number', 'R-77');
+  return { order, supplier };
+}
+
+test('a started invoice with a photo survives a restart', async ({ hotel, server, openPhone }) => {
+  const { supplier } = await startInvoice(hotel, server, openPhone);
+  await attachPhoto(supplier);
+
+  await supplier.page.reload();
+  await supplier.openTab('Invoices');
+  await supplier.tapRow('Not submitted yet');
+  await supplier.tap('Submit for approval');
+
+  await expect
+    .poll(() => hotel.admin.listItems('/invoices'))
+    .toMatchObject([{ number: 'R-77', contentType: 'image/png' }]);
+  await supplier.tap('Back');
+  await supplier.expectText('Pending');
+  await supplier.expectNoText(/^Not submitted yet/);
+});
+
+test('a withdrawn invoice is recorded again under its number', async ({ hotel, server, openPhone }) => {
+  const { supplier } = await startInvoice(hotel, server, openPhone);
+  await supplier.tap('Submit for approval');
+
+  await supplier.tap('Withdraw invoice');
+  await supplier.tap('Withdraw');
+  await supplier.tap('Record it again');
+  await supplier.tap('Submit for approval');
+
+  const listOutcomes = async () =>
+    (await hotel.admin.listItems('/invoices')).map(({ status, number }) => `${status} ${number}`).sort();
+  await expect.poll(listOutcomes).toEqual(['pending R-77', 'withdrawn R-77']);
+});
+
 test('an invoice recorded offline under a used number is refused, and marked once renumbered', async ({
   hotel,
   server,
   openPhone,
 }) => {
-  await addSupplierUser(hotel);
-  const order = await hotel.submitOrder([hotel.butter, '2']);
-  await receiveInFull(server, order);
-  const supplier = await openPhone(SUPPLIER_USER);
+  const { order, supplier } = await startInvoice(hotel, server, openPhone);
   await supplier.setOffline(true);
-  await supplier.tapRow(`Order ${order.number}`);
-  await supplier.tap('Record invoice');
-  await supplier.fill('Invoice number', 'R-77');
   await supplier.tap('Submit for approval');
   await supplier.expectText('Not sent yet');
   await hotel.admin.post('/invoices', {

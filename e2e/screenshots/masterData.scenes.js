@@ -61,6 +61,9 @@ test('master data', async ({ openPhone, capture }) => {
   await phone.tap(t('actions.done'));
   await scrollDown(phone, 2000);
   await capture(phone, 'article-form-end');
+  await phone.tapRow(t('masterData.article.addBarcode'));
+  await capture(phone, 'article-form-barcode');
+  await phone.tap(new RegExp(`^(${t('actions.back')}|${t('actions.close')})$`));
   await phone.tap(t('actions.save'));
   await goBack(phone);
   await capture(phone, 'master-data');

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { scrollDown, test } from './capture';
 import { EMPTY_HOTEL_ADMIN } from '../support/hotel';
 import { choosePriceList, openPriceListImport } from '../support/priceLists';
@@ -53,10 +55,12 @@ test('price-list import', async ({ hotel, openPhone, capture, server }) => {
 
   // The real job ends too soon to be drawn.
   const jobUrl = new RegExp(`^${server.apiUrl}/price-list-imports/[^/]+$`);
-  await phone.page.route(jobUrl, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), status: 'saving', progress: 0.45 } });
-  });
+  const overrideJob = (fields) =>
+    phone.page.route(jobUrl, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+    });
+  await overrideJob({ status: 'saving', progress: 0.45 });
   await phone.tap(t('priceLists.review.apply', { count: 5 }));
   await phone.expectText(/^45\s?%$/);
   await capture(phone, 'import-running');
@@ -72,4 +76,15 @@ test('price-list import', async ({ hotel, openPhone, capture, server }) => {
   await phone.tap(t('actions.continue'));
   await phone.expectText(t('priceLists.separator.groupingDetail'));
   await capture(phone, 'import-ambiguous-number');
+
+  await phone.tap(t('actions.back'));
+  await phone.tap(t('actions.back'));
+  await choosePriceList(phone, await readFile('e2e/support/two-sheets.xlsx'), 'Alpenmilch 2027.xlsx');
+  await phone.tapRow('Cheese', 'radio');
+  await capture(phone, 'import-several-sheets');
+  await phone.tap(t('actions.continue'));
+  await overrideJob({ status: 'failed', error: { code: 'price_list_import_interrupted', params: {} } });
+  await phone.tap(t('priceLists.review.apply', { count: 1 }));
+  await phone.expectText(t('priceLists.job.failed'));
+  await capture(phone, 'import-failed');
 });

@@ -44,6 +44,9 @@ test('punch-out', async ({ server, shop, openPhone, capture }) => {
   await transferShopBasket(phone);
   await phone.expectText(t('punchOut.rejectedTitle'));
   await capture(phone, 'shop-basket');
+  await phone.tapRow("Chef's knife");
+  await capture(phone, 'shop-item');
+  await phone.tap(t('actions.close'));
   await phone.tap(t('punchOut.addToCart', { count: 3 }));
   await phone.expectText(t('cart.goesToSupplier'));
   await capture(phone, 'shop-cart');

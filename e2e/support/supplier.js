@@ -23,14 +23,23 @@ export async function receiveInFull(server, ...orders) {
   }
 }
 
-export async function attachPdf(phone, content) {
+async function attachFile(phone, actionKey, file) {
   await phone.tap(phone.t('documentFile.attach'));
   const [chooser] = await Promise.all([
     phone.page.waitForEvent('filechooser'),
-    phone.tap(phone.t('files.choosePdf')),
+    phone.tap(phone.t(actionKey)),
   ]);
-  await chooser.setFiles({ name: 'document.pdf', mimeType: 'application/pdf', buffer: Buffer.from(content) });
+  await chooser.setFiles(file);
   await phone.expectText(phone.t('documentFile.attached'));
+}
+
+export function attachPdf(phone, content) {
+  const file = { name: 'document.pdf', mimeType: 'application/pdf', buffer: Buffer.from(content) };
+  return attachFile(phone, 'files.choosePdf', file);
+}
+
+export function attachPhoto(phone) {
+  return attachFile(phone, 'files.takePhoto', 'assets/icon.png');
 }
 
 export async function pickDate(phone, label, date) {

@@ -29,6 +29,19 @@ export function canDecideInvoice(membership, invoice) {
   );
 }
 
+export function canWithdrawInvoice(membership, invoice) {
+  return (
+    invoice.status === 'pending' &&
+    invoice.recorderId === membership.userId &&
+    (hasRole(membership, 'supplier') || hasRole(membership, 'approver'))
+  );
+}
+
+/** A void invoice claims neither goods nor its number. */
+export function isInvoiceVoid(invoice) {
+  return invoice.status === 'rejected' || invoice.status === 'withdrawn';
+}
+
 /** The average price at which an order line or an invoice line was received, or else `orderedUnitPrice`. */
 export function calculateReceivedPrice({ receivedQty, receivedNet }, orderedUnitPrice, currency) {
   if (!isPositive(receivedQty)) return orderedUnitPrice;
@@ -78,12 +91,11 @@ export function suggestPaymentTermDays(invoices, supplierId) {
 
 const normaliseNumber = (number) => number.toLowerCase().replace(/\s+/g, '');
 
-/** A rejected invoice releases its number. */
 export function isInvoiceNumberUsed(invoices, { supplierId, number }) {
   return invoices.some(
     (invoice) =>
       invoice.supplierId === supplierId &&
-      invoice.status !== 'rejected' &&
+      !isInvoiceVoid(invoice) &&
       normaliseNumber(invoice.number) === normaliseNumber(number),
   );
 }
@@ -148,7 +160,7 @@ export function buildLinePayload({ orderId, orderLineId, quantity, unitPrice }) 
   return { orderId, orderLineId, quantity, unitPrice };
 }
 
-/** The payload with which a rejected `invoice` is recorded again. Its file stays with the rejected one. */
+/** The payload with which a void `invoice` is recorded again. Its file stays with the void one. */
 export function buildCorrectionPayload({ supplierId, number, invoiceDate, dueDate, lines, charges }) {
   return {
     supplierId,

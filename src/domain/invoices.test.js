@@ -153,6 +153,13 @@ describe('a queued invoice', () => {
     expect(matchInvoice(findDocument('invoices', SECOND_ID), 'EUR').kinds).toEqual(['duplicate']);
   });
 
+  it('releases its order when it is withdrawn', () => {
+    const withdrawal = buildChange('invoiceWithdrawal', 'withdrawal', { invoiceId: FIRST_ID });
+    const findDocument = project(buildOrder(), buildInvoiceChange(FIRST_ID), withdrawal);
+
+    expect(isInvoiceable(findDocument('orders', ORDER_ID))).toBe(true);
+  });
+
   it('releases its order when it is rejected', () => {
     const rejection = buildChange('invoiceDecision', 'decision', {
       invoiceId: FIRST_ID,

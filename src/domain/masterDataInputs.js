@@ -19,6 +19,9 @@ const INTEGER_FIELDS = ['piecesPerPack', 'leadTimeDays'];
 const OPTIONAL_TEXT_FIELDS = ['email', 'customerNumber', 'ociUrl', 'cutOffTime'];
 // Null means no limit, which a switch sets.
 const LIMIT_FIELDS = ['approvalLimit', 'decisionLimit'];
+// User information, or a parameter that is named like a credential. `catalogue/schemas.py` has the same.
+const URL_CREDENTIALS_PATTERN =
+  /^https?:\/\/[^/?#]*@|[?&;#](pass|pw|key|[\w.~-]*(user|login|passw|pwd|secret|token|api[_-]?key)[\w.~-]*)=/i;
 
 /** Converts a document's values to what the inputs hold. `formatInput` localises a decimal. */
 export function convertToInputValues(values, formatInput) {
@@ -124,7 +127,8 @@ export const supplierSchema = newSupplierSchema.extend({
     z
       .string()
       .trim()
-      .regex(/^https?:\/\/[!-~]{1,1992}$/, 'masterData.validation.url'),
+      .regex(/^https?:\/\/[!-~]{1,1992}$/, 'masterData.validation.url')
+      .refine((url) => !URL_CREDENTIALS_PATTERN.test(url), 'masterData.validation.urlCredentials'),
   ),
   cutOffTime: allowEmpty(timeSchema),
   leadTimeDays: createIntegerSchema(0, 365, 'masterData.validation.leadTime'),

@@ -38,6 +38,15 @@ it("requires a supplier user's supplier", () => {
   expect(listErrorFields(parseMember({ roles: ['supplier'] }))).toEqual(['supplierId']);
 });
 
+it.each([
+  ['https://shop.example/oci?client=7&action=login', true],
+  ['https://hotel:s3cret@shop.example/oci', false],
+  ['https://shop.example/oci?client=7&USERNAME=hotel', false],
+  ['https://shop.example/oci?sap-password=s3cret', false],
+])('accepts the punch-out address %s only without credentials', (url, expected) => {
+  expect(supplierSchema.shape.ociUrl.safeParse(url).success).toBe(expected);
+});
+
 it('refuses a price that ends before it starts', () => {
   const price = { unitPrice: '2,4', validFrom: '2027-03-10', hasEnd: true, validTo: '2027-03-09' };
 

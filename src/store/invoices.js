@@ -1,11 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { deleteKeptFiles } from './attachments';
 import { selectOrders } from './orders';
 import { selectDocuments, selectMembership } from './selectors';
 import { canDecideInvoice, isInvoiceable } from '../domain/invoices';
 import { sortBy } from '../utils/collections';
 import { memoizeByObject } from '../utils/memoize';
+import { saveDraft, selectDraft } from './sync/drafts';
 import { appendBatch, buildUploadChange, enqueueChanges } from './sync/queueThunks';
+
+const DRAFT_KEY = 'invoices';
+const NO_DRAFTS = {};
 
 /** Newest first. */
 export const selectInvoices = createSelector([(state) => selectDocuments(state, 'invoices')], (invoices) =>
@@ -23,10 +28,23 @@ export const selectInvoiceableOrders = createSelector([selectOrders], (orders) =
   orders.filter((order) => isOrderInvoiceable(order)),
 );
 
+/** `{ payload, replacedChangeId }` by draft id. */
+export const selectInvoiceDrafts = (state) => selectDraft(state, DRAFT_KEY) ?? NO_DRAFTS;
+
+export const saveInvoiceDraft = (draftId, draft) => (dispatch, getState) =>
+  dispatch(saveDraft(DRAFT_KEY, { ...selectInvoiceDrafts(getState()), [draftId]: draft }));
+
+/** Also deletes the draft's file, unless its upload is queued. */
+export const removeInvoiceDraft = (draftId) => async (dispatch, getState) => {
+  const { [draftId]: draft, ...otherDrafts } = selectInvoiceDrafts(getState());
+  await dispatch(saveDraft(DRAFT_KEY, otherDrafts));
+  if (draft?.payload.fileUrl) await dispatch(deleteKeptFiles([draft.payload.fileUrl]));
+};
+
 /** Resolves to the invoice's id. The same write drops the refused change `replacedChangeId`, if there is one. */
 export const recordInvoice =
-  (payload, replacedChangeId) =>
-  async (_dispatch, _getState, { workspace, services }) => {
+  (payload, { draftId, replacedChangeId }) =>
+  async (dispatch, _getState, { workspace, services }) => {
     const docId = services.createId();
     const inputs = [
       ...(payload.fileUrl ? [buildUploadChange(payload.fileUrl)] : []),
@@ -35,6 +53,8 @@ export const recordInvoice =
     await workspace.updateQueue((changes) =>
       appendBatch(workspace, changes, inputs).filter((change) => change.id !== replacedChangeId),
     );
+    // The invoice is stored. A draft that outlives a failed removal has a used number, which the form refuses.
+    await dispatch(removeInvoiceDraft(draftId)).catch(() => {});
     workspace.sync.syncNow();
     return docId;
   };
@@ -45,6 +65,9 @@ export const approveInvoice = (invoiceId, acceptedDifferences) =>
     entity: 'invoiceDecision',
     payload: { invoiceId, decision: 'approve', acceptedDifferences },
   });
+
+export const withdrawInvoice = (invoiceId) =>
+  enqueueChanges({ entity: 'invoiceWithdrawal', payload: { invoiceId } });
 
 export const rejectInvoice = (invoiceId, reason) =>
   enqueueChanges({ entity: 'invoiceDecision', payload: { invoiceId, decision: 'reject', reason } });

@@ -1,3 +1,4 @@
+import re
 from datetime import date, datetime, time
 from decimal import Decimal
 from typing import Annotated, Literal, Self
@@ -35,6 +36,20 @@ MAX_PIECE_COUNT = 100_000
 MAX_LEAD_TIME_DAYS = 365
 
 
+# User information, or a parameter that is named like a credential. `masterDataInputs.js` has the same.
+URL_CREDENTIALS_PATTERN = re.compile(
+    r"^https?://[^/?#]*@|[?&;#](pass|pw|key|[\w.~-]*(user|login|passw|pwd|secret|token|api[_-]?key)[\w.~-]*)=",
+    re.IGNORECASE,
+)
+
+
+def refuse_url_credentials(url: str) -> str:
+    """A supplier's document is replicated to every phone."""
+    if URL_CREDENTIALS_PATTERN.search(url):
+        raise ValueError("ociUrl must not contain credentials; store them in the supplier's shop login")
+    return url
+
+
 def truncate_to_minutes(value: time) -> time:
     return time(value.hour, value.minute)
 
@@ -52,7 +67,9 @@ LocalTime = Annotated[
     WithJsonSchema({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"}),
 ]
 ShopUrl = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=2000, pattern=r"^https?://[!-~]+$")
+    str,
+    StringConstraints(strip_whitespace=True, max_length=2000, pattern=r"^https?://[!-~]+$"),
+    AfterValidator(refuse_url_credentials),
 ]
 PackSize = Annotated[
     DecimalString, Field(gt=0, le=MAX_PACK_SIZE, decimal_places=4), AfterValidator(strip_trailing_zeros)

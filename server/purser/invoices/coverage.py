@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from purser.core.database import match_ids
-from purser.invoices.models import Invoice, InvoiceLine
+from purser.invoices.models import VOID_STATUSES, Invoice, InvoiceLine
 from purser.orders.models import Order
 from purser.organisations.context import TenantContext
 from purser.organisations.records import list_records
@@ -22,11 +22,13 @@ def is_covering(other: Invoice, invoice: Invoice) -> bool:
 
 def list_invoices_of_lines(context: TenantContext, order_line_ids: Iterable[UUID]) -> list[Invoice]:
     invoice_ids = select(InvoiceLine.invoice_id).where(match_ids(InvoiceLine.order_line_id, order_line_ids))
-    return list(list_records(context, Invoice, Invoice.id.in_(invoice_ids), Invoice.status != "rejected"))
+    return list(
+        list_records(context, Invoice, Invoice.id.in_(invoice_ids), Invoice.status.not_in(VOID_STATUSES))
+    )
 
 
 def update_coverage(context: TenantContext, changed_invoice: Invoice, orders: Iterable[Order]) -> None:
-    """Recalculate `orders` and their pending invoices after `changed_invoice` was recorded or decided."""
+    """Recalculate `orders` and their pending invoices after `changed_invoice` was recorded or closed."""
     invoices = list_invoices_of_lines(context, (line.order_line_id for line in changed_invoice.lines))
     pending_invoices = [invoice for invoice in invoices if invoice.status == "pending"]
     # A pending invoice may span further orders, whose invoices also count for it.

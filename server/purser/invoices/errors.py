@@ -24,6 +24,18 @@ class InvoiceAlreadyDecidedError(DomainError):
     detail_template = "Invoice {number!r} was already decided by {name!r}."
 
 
+class InvoiceWithdrawnError(DomainError):
+    code = "invoice_withdrawn"
+    status = 409
+    detail_template = "Invoice {number!r} was withdrawn by {name!r}."
+
+
+class NotInvoiceRecorderError(DomainError):
+    code = "not_invoice_recorder"
+    status = 403
+    detail_template = "Only the user with the recorderId of invoice {number!r} may withdraw it."
+
+
 class UnacceptedDifferenceError(DomainError):
     code = "unaccepted_difference"
     status = 409

@@ -12,6 +12,9 @@ from purser.core.database import Base
 from purser.orders.models import OrderLine
 from purser.organisations.models import ReplicatedRecord, create_sync_index
 
+# An invoice with one of these statuses claims neither goods nor its number.
+VOID_STATUSES = ("rejected", "withdrawn")
+
 
 class InvoiceLine(Base):
     """What is invoiced of one order line."""
@@ -57,13 +60,13 @@ class Invoice(ReplicatedRecord):
     __tablename__ = "invoices"
     __table_args__ = (
         create_sync_index(__tablename__),
-        # A rejected invoice releases its number, so that it can be recorded again with corrections.
+        # A void invoice releases its number, so that it can be recorded again with corrections.
         Index(
             "uq_invoices_number_key",
             "supplier_id",
             "number_key",
             unique=True,
-            postgresql_where=text("status <> 'rejected'"),
+            postgresql_where=text("status NOT IN ('rejected', 'withdrawn')"),
         ),
         Index("ix_invoices_invoice_date", "org_id", "invoice_date", "id"),
         Index("ix_invoices_closed_at", "org_id", "closed_at", "id"),
@@ -96,7 +99,7 @@ class Invoice(ReplicatedRecord):
     decided_by_name: Mapped[str | None]
     decided_at: Mapped[datetime | None]
     rejection_reason: Mapped[str | None]
-    # When the server recorded the decision.
+    # When the server recorded the decision or the withdrawal.
     closed_at: Mapped[datetime | None]
     # The sync version at creation, which orders invoices by their arrival.
     created_version: Mapped[int] = mapped_column(BigInteger)

@@ -16,4 +16,7 @@ COLLECTIONS = [INVOICES]
 CHANGE_TYPES = [
     ChangeType("invoice", "create", schemas.InvoiceCreate, service.record_invoice, INVOICES),
     ChangeType("invoiceDecision", "create", schemas.InvoiceDecisionCreate, service.decide_invoice, INVOICES),
+    ChangeType(
+        "invoiceWithdrawal", "create", schemas.InvoiceWithdrawalCreate, service.withdraw_invoice, INVOICES
+    ),
 ]

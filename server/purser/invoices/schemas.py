@@ -85,6 +85,10 @@ class InvoiceDecisionCreate(RequestModel):
     )
 
 
+class InvoiceWithdrawalCreate(RequestModel):
+    invoice_id: UUID
+
+
 class InvoiceOrder(ApiModel):
     id: UUID
     number: str
@@ -112,7 +116,7 @@ class InvoiceDocument(ApiModel):
     supplier_id: UUID
     supplier_name: str
     number: str
-    status: Literal["pending", "approved", "rejected"]
+    status: Literal["pending", "approved", "rejected", "withdrawn"]
     invoice_date: date
     due_date: date
     orders: list[InvoiceOrder]

@@ -1,4 +1,4 @@
-"""Records invoices against orders, and decides them."""
+"""Records invoices against orders, and decides or withdraws them."""
 
 from collections.abc import Iterable
 from decimal import Decimal
@@ -15,9 +15,14 @@ from purser.core.money import calculate_line_net, round_money
 from purser.core.schemas import format_decimal
 from purser.invoices import errors
 from purser.invoices.coverage import update_coverage
-from purser.invoices.models import Invoice, InvoiceLine
+from purser.invoices.models import VOID_STATUSES, Invoice, InvoiceLine
 from purser.invoices.rules import can_decide_invoice, list_differences
-from purser.invoices.schemas import InvoiceCreate, InvoiceDecisionCreate, InvoiceDocument
+from purser.invoices.schemas import (
+    InvoiceCreate,
+    InvoiceDecisionCreate,
+    InvoiceDocument,
+    InvoiceWithdrawalCreate,
+)
 from purser.notifications.service import notify_members
 from purser.orders.approvals import require_rejection_reason
 from purser.orders.documents import build_order_filter
@@ -152,7 +157,7 @@ def record_invoice(context: WriteContext, invoice_id: UUID, payload: InvoiceCrea
     has_same_number = (Invoice.supplier_id == invoice.supplier_id) & (
         Invoice.number_key == invoice.number_key
     )
-    if has_record(context, Invoice, has_same_number, Invoice.status != "rejected"):
+    if has_record(context, Invoice, has_same_number, Invoice.status.not_in(VOID_STATUSES)):
         raise errors.DuplicateInvoiceNumberError(name=invoice.supplier_name, number=invoice.number)
     if payload.file_url:
         invoice.content_type = attach_file(
@@ -183,28 +188,50 @@ def require_accepted_differences(
         raise errors.UnacceptedDifferenceError(number=invoice.number, kinds=sorted(unaccepted_kinds))
 
 
-def decide_invoice(context: WriteContext, _decision_id: UUID, payload: InvoiceDecisionCreate) -> Invoice:
-    context.require_role("approver")
-    invoice = get_matching_record(context, Invoice, payload.invoice_id, build_invoice_filter(context))
-    require_decider(context, invoice)
+def require_pending(invoice: Invoice) -> None:
+    if invoice.status == "withdrawn":
+        raise errors.InvoiceWithdrawnError(number=invoice.number, name=invoice.recorder_name)
     if invoice.status != "pending":
         raise errors.InvoiceAlreadyDecidedError(number=invoice.number, name=invoice.decided_by_name)
-    require_rejection_reason(payload.decision, payload.reason)
-    is_approval = payload.decision == "approve"
-    if is_approval:
-        require_accepted_differences(context, invoice, payload)
 
-    invoice.status = "approved" if is_approval else "rejected"
-    invoice.rejection_reason = None if is_approval else payload.reason
+
+def close_invoice(context: WriteContext, invoice: Invoice, status: str) -> None:
+    invoice.status = status
     invoice.decided_by_name = context.member.display_name
     invoice.decided_at = context.occurred_at
     invoice.closed_at = context.now
     for line in invoice.lines:
         line.decided_received_qty, line.decided_received_net = line.received_qty, line.received_net
     context.stamp(invoice)
-    # Only a rejection changes the orders' invoiced quantities.
-    changed_order_ids = [] if is_approval else [line.order_id for line in invoice.lines]
+    # An approval leaves the orders' invoiced quantities unchanged.
+    changed_order_ids = [line.order_id for line in invoice.lines] if status in VOID_STATUSES else []
     update_coverage(context, invoice, get_records_by_id(context, Order, changed_order_ids).values())
+
+
+def withdraw_invoice(
+    context: WriteContext, _withdrawal_id: UUID, payload: InvoiceWithdrawalCreate
+) -> Invoice:
+    context.require_role("supplier", "approver")
+    invoice = get_matching_record(context, Invoice, payload.invoice_id, build_invoice_filter(context))
+    if invoice.recorder_id != context.member.user_id:
+        raise errors.NotInvoiceRecorderError(number=invoice.number)
+    require_pending(invoice)
+    close_invoice(context, invoice, "withdrawn")
+    return invoice
+
+
+def decide_invoice(context: WriteContext, _decision_id: UUID, payload: InvoiceDecisionCreate) -> Invoice:
+    context.require_role("approver")
+    invoice = get_matching_record(context, Invoice, payload.invoice_id, build_invoice_filter(context))
+    require_decider(context, invoice)
+    require_pending(invoice)
+    require_rejection_reason(payload.decision, payload.reason)
+    is_approval = payload.decision == "approve"
+    if is_approval:
+        require_accepted_differences(context, invoice, payload)
+
+    invoice.rejection_reason = None if is_approval else payload.reason
+    close_invoice(context, invoice, "approved" if is_approval else "rejected")
 
     recorder = find_active_member(context, invoice.recorder_id)
     recipients = [*list_users_of_supplier(context, invoice.supplier_id), *filter(None, [recorder])]

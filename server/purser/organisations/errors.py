@@ -25,6 +25,14 @@ class DuplicateValueError(DomainError):
     detail_template = "Another {entity} already has {field} {value!r}."
 
 
+class LastActiveRecordError(DomainError):
+    code = "last_active_record"
+    status = 409
+    detail_template = (
+        "The organisation must keep one active location and cost centre, and {name!r} is the last."
+    )
+
+
 class LastAdminError(DomainError):
     code = "last_admin"
     status = 409

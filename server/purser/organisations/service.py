@@ -9,6 +9,7 @@ from purser.core.clock import get_current_time
 from purser.core.file_storage import IMAGE_TYPES, get_storage_path
 from purser.organisations.attachments import attach_file, parse_file_id
 from purser.organisations.context import TenantContext, WriteContext, lock_organisation
+from purser.organisations.errors import LastActiveRecordError
 from purser.organisations.master_data import create_master_record, update_master_record
 from purser.organisations.memberships import get_or_create_user
 from purser.organisations.models import (
@@ -20,7 +21,7 @@ from purser.organisations.models import (
     Organisation,
     SyncState,
 )
-from purser.organisations.records import delete_record, find_record, get_record
+from purser.organisations.records import delete_record, find_record, get_record, has_record
 from purser.organisations.schemas import CostCentreEdit, LocationEdit, NewOrganisation, OrganisationEdit
 
 
@@ -71,6 +72,15 @@ def update_organisation(context: WriteContext, org_id: UUID, edit: OrganisationE
     return organisation
 
 
+def require_remaining_active(context: WriteContext, edited_record: Location | CostCentre) -> None:
+    """Every order needs an active location and an active cost centre."""
+    model = type(edited_record)
+    if not edited_record.active and not has_record(
+        context, model, model.active.is_(True), model.id != edited_record.id
+    ):
+        raise LastActiveRecordError(name=edited_record.name)
+
+
 def create_location(context: WriteContext, location_id: UUID, edit: LocationEdit) -> Location:
     return create_master_record(context, Location, location_id, edit)
 
@@ -79,6 +89,7 @@ def update_location(context: WriteContext, location_id: UUID, edit: LocationEdit
     context.require_role("admin")
     location = get_record(context, Location, location_id)
     update_master_record(context, location, edit)
+    require_remaining_active(context, location)
     return location
 
 
@@ -90,6 +101,7 @@ def update_cost_centre(context: WriteContext, cost_centre_id: UUID, edit: CostCe
     context.require_role("admin")
     cost_centre = get_record(context, CostCentre, cost_centre_id)
     update_master_record(context, cost_centre, edit)
+    require_remaining_active(context, cost_centre)
     return cost_centre
 
 

@@ -29,37 +29,54 @@ SAMPLE_ROW_COUNT = 200
 MIN_HEADER_FIELD_COUNT = 2
 
 ARTICLE = "(item|article|product|art|artikel|produkt|articolo|articulo|producto|prodotto|produit)"
-PRICE = r"(\b(price|cost|retail|prix|precio|prezzo|ek)\b|preis\b|prijs\b)"
-NOT_NET_PRICE = r"\b(incl|inkl|inc|including|gross|ttc|date|valid|centre|center|code|currency)\b|brutto"
+PRICE = r"(\b(price|cost|retail|prix|precio|prezzo|ek|(pu|tarif) ht)\b|preis\b|prijs\b)"
+NOT_NET_PRICE = (
+    r"\b(incl|inkl|inc|including|gross|ttc|con iva|incluido|inclusa|compresa|ivato|lordo"
+    r"|date|valid|centre|center|code|currency)\b|brutto"
+)
+ARTICLE_SUFFIX = rf"( (de|del|du))?( l)? {ARTICLE}"
 
 # Searched in the normalised header, in order. A column goes to the first pattern that matches it, and a
 # field's later patterns apply only if its earlier ones matched no column.
 HEADER_PATTERNS: list[tuple[FieldName, str]] = [
-    ("barcode", r"\b(bar ?code|ean|ean13|eancode|gtin|upc|strichcode|code barres?|codigo de barras)\b"),
+    (
+        "barcode",
+        r"\b(bar ?code|ean|ean13|eancode|gtin|upc|strichcode|gencod|code barres?|codigo de barras"
+        r"|codice a barre)\b",
+    ),
     ("unitPrice", rf"^(?!.*({NOT_NET_PRICE})).*{PRICE}"),
     ("taxRate", rf"^(?!.*({PRICE}|amount|betrag|code)).*\b(vat|tax|mwst|ust|btw|tva|iva|steuersatz)\b"),
     ("sku", rf"\bsku\b|\b({ARTICLE}|bestell|order) ?(number|nummer|no|nr|code|id)\b"),
-    ("sku", rf"^(code|ref|reference|referencia|codigo|codice|cod)( {ARTICLE})?$"),
+    ("sku", rf"^(code|ref|reference|referencia|codigo|codice|cod)({ARTICLE_SUFFIX}| fournisseur)?$"),
     (
         "category",
-        r"^(?!.*\bsub).*\b(category|kategorie|warengruppe|hoofdgroep|categorie|categoria|famille)\b",
+        r"^(?!.*\bsub).*\b(category|kategorie|warengruppe|hoofdgroep|categorie|categoria|famille|famig?lia)\b",
     ),
     ("name", rf"^({ARTICLE} ?)?(long )?(name|naam|nom|nombre|nome|bezeichnung)$"),
+    ("name", rf"^(nom|nombre|nome){ARTICLE_SUFFIX}$|^denominacion$"),
     ("name", r"^(\w+ )?description$|bezeichnung|omschrijving|designation|libelle|descripcion|descrizione"),
     ("name", rf"^{ARTICLE}$"),
     ("sku", rf"^({ARTICLE}|nr|no|number|nummer|id)$"),
     (
         "piecesPerPack",
         r"\b(pieces|units|bottles|containers?|qty|quantity) per (pack|case|box|sell unit)\b"
-        r"|^(case (pack|size|qty)|stuck (pro|je) \w+)$",
+        r"|^(case (pack|size|qty)|stuck (pro|je) \w+|colisage|pieces par colis)$"
+        r"|^((unidades|uds)( por)? caja|pezzi per (cartone|confezione))$",
     ),
     (
         "pieceSize",
         r"\b(litres|liters|ml|kg) per (container|piece|bottle)|\bvolume\b|^(bottle |piece )?size\b",
     ),
-    ("packLabel", r"^(pack ?(label|size)?|packaging|packing|gebinde|verpackung|ve|vpe|conditionnement)$"),
-    ("pieceSize", r"^(contents?|inhalt|inhoud|contenance|contenido|formato)\b"),
-    ("unit", r"^((base )?unit( of measure)?|uom|einheit|eenheid|unite|unidad|unita)$"),
+    (
+        "packLabel",
+        r"^(pack ?(label|size)?|packaging|packing|gebinde|verpackung|ve|vpe|conditionnement|cdt|confezione)$",
+    ),
+    ("pieceSize", r"^(contents?|inhalt|inhoud|contenance|contenido|contenuto|formato)\b"),
+    (
+        "unit",
+        r"^((base )?unit( of measure)?|uom|einheit|eenheid|unite"
+        r"|unidad( de medida)?|unita( di misura)?|u ?m)$",
+    ),
 ]
 
 

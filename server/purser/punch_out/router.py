@@ -13,6 +13,7 @@ from purser.organisations.dependencies import CurrentPrincipal
 from purser.organisations.models import Organisation
 from purser.punch_out import logins, service
 from purser.punch_out.forms import parse_form
+from purser.punch_out.models import ShopLogin
 from purser.punch_out.oci import parse_basket
 from purser.punch_out.pages import render_page
 from purser.punch_out.schemas import (
@@ -80,12 +81,14 @@ def receive_basket(
     """The OCI `HOOK_URL`. It stores the `NEW_ITEM-…` fields as a shop basket, once."""
     try:
         with begin_snapshot() as session:
-            _shop_session, member = service.get_shop_session(session, "hook", token)
+            shop_session, member = service.get_shop_session(session, "hook", token)
             currency = session.get_one(Organisation, member.org_id).currency
+            login = logins.build_login_document(session.get(ShopLogin, shop_session.supplier_id))
         fields = parse_form(
             query=request.scope["query_string"],
             body=body,
             content_type=request.headers.get("content-type", ""),
+            default_charset=login.charset,
         )
         basket = parse_basket(fields, currency)
         with begin_system_write(member.org_id) as context:

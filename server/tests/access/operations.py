@@ -238,6 +238,7 @@ def list_supplier_requests(scenario):
             "supplier admin", body={"requestId": scenario.number_request["id"], "customerNumber": "7"}
         ),
         "POST /invoices": build_located_request("supplier approver", build_invoice(scenario, "R3")),
+        "POST /invoice-withdrawals": Request("supplier", body={"invoiceId": scenario.invoice["id"]}),
         "POST /invoice-decisions": build_located_request(
             "approver", {"invoiceId": scenario.invoice["id"], "decision": "reject", "reason": REASON}
         ),

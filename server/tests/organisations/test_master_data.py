@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from purser.core.clock import get_current_time
-from tests.factories import build_change, create_id
+from tests.factories import build_change, create_id, get_error_code
 
 
 @pytest.fixture
@@ -19,6 +19,17 @@ def rename_location(hotel):
 
 def get_location_name(hotel):
     return hotel.admin.get(f"/locations/{hotel.location['id']}")["name"]
+
+
+@pytest.mark.parametrize(("path", "fields"), [("/locations", {"type": "store"}), ("/cost-centres", {})])
+def test_only_the_last_active_record_cannot_be_deactivated(hotel, path, fields):
+    hotel.admin.post(path, fields | {"name": "Bar"})
+    first, last = hotel.admin.list_items(path)
+    body = fields | {"name": "Closed", "active": False}
+
+    hotel.admin.put(f"{path}/{first['id']}", body)
+
+    assert get_error_code(hotel.admin.request("PUT", f"{path}/{last['id']}", body)) == "last_active_record"
 
 
 def test_later_edit_wins_although_it_arrived_first(hotel, rename_location):

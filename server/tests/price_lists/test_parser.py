@@ -91,6 +91,18 @@ def test_equal_headers_are_told_apart_by_letter():
     )
 
 
+@pytest.mark.parametrize(
+    "header",
+    [
+        "Référence fournisseur;Nom du produit;PU HT;Prix TTC",
+        "Código de artículo;Nombre del producto;Precio sin IVA;Precio con IVA",
+        "Cod. art.;Descrizione;Prezzo IVA esclusa;Prezzo IVA inclusa",
+    ],
+)
+def test_net_price_is_found_in_french_spanish_and_italian_headers(header):
+    assert summarise_rows(parse_text(f"{header}\n7;Butter;2,40;2,64")) == [("7", "Butter", "2.40")]
+
+
 def test_headers_in_an_unknown_language_can_be_chosen():
     rows = parse_text(
         "Cennik\nKod;Nazwa;Cena\n7;Maslo;2,40", {"sku": "Kod", "name": "Nazwa", "unitPrice": "Cena"}

@@ -98,6 +98,19 @@ def test_get_call_keeps_query_and_stored_password_under_custom_names(hotel, requ
     assert parameters["pw"] == 's3cret "&<'
 
 
+@pytest.mark.parametrize(
+    "url",
+    [
+        "https://hotel:s3cret@shop.example/oci",
+        "https://shop.example/oci?client=7&USERNAME=hotel",
+        "https://shop.example/oci?sap-password=s3cret",
+        "https://shop.example/oci;pw=s3cret",
+    ],
+)
+def test_address_with_credentials_is_refused(hotel, url):
+    assert hotel.admin.request("POST", "/suppliers", {"name": "Gastro", "ociUrl": url}).status_code == 422
+
+
 def test_repeated_parameter_name_is_refused(hotel, shop):
     login = {"extraParameters": [{"name": "hook_url", "value": "x"}]}
 
@@ -174,6 +187,15 @@ def test_hook_reads_latin_1_query(client, requester, shop):
 
     [item] = requester.list_items("/shop-baskets")[0]["items"]
     assert (item["name"], item["unit"]) == ("Käse", "kg")
+
+
+def test_hook_uses_the_charset_of_the_login(client, hotel, requester, shop):
+    hotel.admin.put(get_login_path(shop), {"charset": "ISO-8859-1"})
+    query = urlencode(build_form(WHISK | {"DESCRIPTION": "ß€"}), encoding="cp1252")
+
+    client.get(f"{open_hook(requester, shop)}?{query}")
+
+    assert requester.list_items("/shop-baskets")[0]["items"][0]["name"] == "ß€"
 
 
 def test_basket_is_replicated_only_to_its_member(hotel, requester, shop):

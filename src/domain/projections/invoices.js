@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { applyCurrentReceipts, buildInvoiceDraft } from '../invoices';
+import { applyCurrentReceipts, buildInvoiceDraft, isInvoiceVoid } from '../invoices';
 
 /** Adds the quantities of `invoice` to its orders' `invoicedQty`, or subtracts them if `sign` is -1. */
 function updateInvoicedQuantities(view, invoice, sign) {
@@ -15,6 +15,19 @@ function updateInvoicedQuantities(view, invoice, sign) {
     }));
     view.putDocument('orders', { ...order, lines });
   }
+}
+
+function closeInvoice(view, { payload, createdAt }, fields) {
+  const invoice = view.getDocument('invoices', payload.invoiceId);
+  if (invoice?.status !== 'pending') return;
+  view.putDocument('invoices', {
+    ...applyCurrentReceipts(invoice, view.getDocument),
+    ...fields,
+    decidedByName: view.membership.displayName,
+    decidedAt: createdAt,
+    closedAt: createdAt,
+  });
+  if (isInvoiceVoid(fields)) updateInvoicedQuantities(view, invoice, -1);
 }
 
 export const invoiceProjections = {
@@ -39,18 +52,14 @@ export const invoiceProjections = {
     updateInvoicedQuantities(view, invoice, 1);
   },
 
-  'invoiceDecision/create'({ payload, createdAt }, view) {
-    const invoice = view.getDocument('invoices', payload.invoiceId);
-    if (invoice?.status !== 'pending') return;
-    const isApproval = payload.decision === 'approve';
-    view.putDocument('invoices', {
-      ...applyCurrentReceipts(invoice, view.getDocument),
-      status: isApproval ? 'approved' : 'rejected',
-      decidedByName: view.membership.displayName,
-      decidedAt: createdAt,
-      rejectionReason: isApproval ? null : payload.reason,
-      closedAt: createdAt,
-    });
-    if (!isApproval) updateInvoicedQuantities(view, invoice, -1);
+  'invoiceDecision/create'(change, view) {
+    const { decision, reason } = change.payload;
+    const fields =
+      decision === 'approve' ? { status: 'approved' } : { status: 'rejected', rejectionReason: reason };
+    closeInvoice(view, change, fields);
+  },
+
+  'invoiceWithdrawal/create'(change, view) {
+    closeInvoice(view, change, { status: 'withdrawn' });
   },
 };

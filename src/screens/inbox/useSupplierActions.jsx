@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet, DeclineSheet, DeliveryNoteSheet } from './SupplierSheets';
 import { Button } from '../../components/Button';
-import { useFeedback } from '../../components/Feedback';
 import { Row } from '../../components/Layout';
 import { canAddDeliveryNote, getInboxStatus } from '../../domain/inbox';
 import { isInvoiceable } from '../../domain/invoices';
@@ -18,28 +17,21 @@ const SHEETS = { confirm: ConfirmationSheet, decline: DeclineSheet, deliveryNote
  */
 export function useSupplierActions(order) {
   const { t } = useTranslation();
-  const { dismissMessage } = useFeedback();
   const openScreen = useOpenScreen();
   const [sheetName, setSheetName] = useState(null);
   const status = getInboxStatus(order);
   const isOpen = isAwaitingDelivery(order);
   const ActiveSheet = SHEETS[sheetName];
 
-  // The message of the previous step would cover the sheet's fields.
-  function openSheet(name) {
-    dismissMessage();
-    setSheetName(name);
-  }
-
   const confirm = isOpen && {
     icon: status === 'new' ? 'check' : 'calendar-arrow-right',
     label: status === 'new' ? t('inbox.confirm') : t('inbox.changeDate'),
-    onPress: () => openSheet('confirm'),
+    onPress: () => setSheetName('confirm'),
   };
   const addNote = canAddDeliveryNote(order) && {
     icon: 'file-upload-outline',
     label: t('deliveryNotes.add'),
-    onPress: () => openSheet('deliveryNote'),
+    onPress: () => setSheetName('deliveryNote'),
   };
   const recordInvoice = isInvoiceable(order) && {
     icon: 'file-document-plus-outline',
@@ -50,7 +42,7 @@ export function useSupplierActions(order) {
     icon: 'truck-remove-outline',
     label: order.status === 'sent' ? t('inbox.declineOrder') : t('inbox.declineRemainder'),
     isDestructive: true,
-    onPress: () => openSheet('decline'),
+    onPress: () => setSheetName('decline'),
   };
 
   function renderFooter() {

@@ -47,10 +47,11 @@ export const invoiceApprovalType = {
   selectWaiting: selectInvoicesToDecide,
   selectDecisions: createSelector([selectInvoices], (invoices) =>
     invoices
-      .filter((invoice) => invoice.status !== 'pending')
+      .filter((invoice) => invoice.status === 'approved' || invoice.status === 'rejected')
       .map((invoice) => ({
         id: invoice.id,
-        title: joinDetails(invoice.supplierName, invoice.number),
+        title: invoice.supplierName,
+        number: invoice.number,
         amount: invoice.total,
         isApproved: invoice.status === 'approved',
         byName: invoice.decidedByName,

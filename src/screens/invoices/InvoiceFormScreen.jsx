@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Big from 'big.js';
-import { useRef, useState } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
@@ -9,9 +9,10 @@ import { DocumentFileField } from './DocumentFile';
 import { InvoiceAmountsCard } from './InvoiceAmountsCard';
 import { LineSheet } from './InvoiceFormSheets';
 import { useLineSections } from './useInvoiceMatch';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
+import { DiscardSheet } from '../../components/ConfirmSheet';
 import { DateField } from '../../components/forms/DateField';
 import { TextField } from '../../components/forms/TextField';
 import { Header } from '../../components/Header';
@@ -31,9 +32,14 @@ import {
 } from '../../domain/invoices';
 import { isPositive } from '../../domain/quantity';
 import { useAction } from '../../hooks/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormat } from '../../i18n/format';
-import { recordInvoice, selectInvoices } from '../../store/invoices';
+import {
+  recordInvoice,
+  removeInvoiceDraft,
+  saveInvoiceDraft,
+  selectInvoiceDrafts,
+  selectInvoices,
+} from '../../store/invoices';
 import { selectCurrency, selectDocument, selectDocumentGetter, selectToday } from '../../store/selectors';
 import { sortBy } from '../../utils/collections';
 import { shiftDate } from '../../utils/dates';
@@ -64,7 +70,16 @@ function findBlockingMessageKey(draft) {
   return Big(draft.net).lt(0) ? 'errors.negative_invoice' : null;
 }
 
-/** Takes `orderIds` for a new invoice, or the `payload` of a rejected or a refused one. */
+function resolveDraft(state, { orderIds, draftId = [...orderIds].sort().join(), payload, replacedChangeId }) {
+  const storedDraft = selectInvoiceDrafts(state)[draftId];
+  if (storedDraft) return { draftId, ...storedDraft };
+  return { draftId, replacedChangeId, payload: payload ?? buildInitialPayload(state, orderIds) };
+}
+
+/**
+ * Takes `orderIds` for a new invoice, or a `draftId` with the `payload` of a void or a refused one. Each edit is
+ * saved as a draft, which takes precedence when the form opens again.
+ */
 export function InvoiceFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
@@ -74,16 +89,18 @@ export function InvoiceFormScreen({ navigation, route }) {
   const currency = useSelector(selectCurrency);
   const getDocument = useSelector(selectDocumentGetter);
   const invoices = useSelector(selectInvoices);
-  const { orderIds, payload, replacedChangeId } = route.params;
-  const [defaultValues] = useState(() => payload ?? buildInitialPayload(store.getState(), orderIds));
+  const [{ draftId, replacedChangeId, payload: defaultValues }] = useState(() =>
+    resolveDraft(store.getState(), route.params),
+  );
+  const hasDraft = useSelector((state) => draftId in selectInvoiceDrafts(state));
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const [editedLine, setEditedLine] = useState(null);
   const isNumberUsed = (number) =>
     isInvoiceNumberUsed(invoices, { supplierId: defaultValues.supplierId, number });
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue, subscribe } = useForm({
     defaultValues,
     resolver: zodResolver(createInvoiceSchema(isNumberUsed)),
   });
-  const { allowLeaving, discardSheet } = useDiscardGuard(useFormState({ control }).isDirty);
   const lines = useWatch({ control, name: 'lines' });
   const charges = useWatch({ control, name: 'charges' });
   const tax = useWatch({ control, name: 'tax' });
@@ -92,10 +109,28 @@ export function InvoiceFormScreen({ navigation, route }) {
   const match = matchInvoice(draft, currency);
   const sections = useLineSections(draft, match.lines);
   const blockingMessageKey = findBlockingMessageKey(draft);
-  const setField = (name, value) => setValue(name, value, { shouldDirty: true });
+
+  useEffect(() => {
+    // A blur also notifies the subscriber. It must not store an untouched form, or one that was just submitted.
+    let savedJson = JSON.stringify(defaultValues);
+    function saveValues({ values }) {
+      const json = JSON.stringify(values);
+      if (json === savedJson) return;
+      savedJson = json;
+      // After a failed write the form keeps its values, and submitting reports the storage error.
+      store
+        .dispatch(saveInvoiceDraft(draftId, { payload: JSON.parse(json), replacedChangeId }))
+        .catch(() => {});
+    }
+    return subscribe({ formState: { values: true }, callback: saveValues });
+  }, [subscribe, store, draftId, defaultValues, replacedChangeId]);
+
+  async function discardDraft() {
+    if (await runAction(removeInvoiceDraft(draftId))) navigation.goBack();
+  }
 
   function updateEditedLine(values) {
-    setField(
+    setValue(
       'lines',
       lines.map((line) => (line.orderLineId === editedLine.orderLineId ? { ...line, ...values } : line)),
     );
@@ -103,11 +138,12 @@ export function InvoiceFormScreen({ navigation, route }) {
 
   async function saveInvoice(values) {
     const listedLines = draft.lines.map(buildLinePayload);
-    const thunk = recordInvoice({ ...values, lines: listedLines, tax: draft.tax }, replacedChangeId);
+    const thunk = recordInvoice(
+      { ...values, lines: listedLines, tax: draft.tax },
+      { draftId, replacedChangeId },
+    );
     const result = await runAction(thunk, { message: t('invoices.recorded') });
-    if (!result) return;
-    allowLeaving();
-    navigation.replace('Invoice', { invoiceId: result.value });
+    if (result) navigation.replace('Invoice', { invoiceId: result.value });
   }
 
   const submit = () => handleSubmit(saveInvoice, () => listRef.current.scrollToOffset({ offset: 0 }))();
@@ -118,6 +154,15 @@ export function InvoiceFormScreen({ navigation, route }) {
         <Header
           title={t('invoices.record')}
           subtitle={joinDetails(draft.supplierName, t('invoices.orderCount', { count: draft.orders.length }))}
+          actions={
+            hasDraft ? (
+              <IconButton
+                icon="trash-can-outline"
+                label={t('invoices.draft.discard')}
+                onPress={() => setIsDiscarding(true)}
+              />
+            ) : null
+          }
         />
       }
       footer={
@@ -147,7 +192,7 @@ export function InvoiceFormScreen({ navigation, route }) {
               <DateField control={control} name="dueDate" label={t('invoices.dueDate')} />
               <DocumentFileField control={control} name="fileUrl" />
             </Card>
-            <InvoiceAmountsCard draft={draft} match={match} onChange={setField} />
+            <InvoiceAmountsCard draft={draft} match={match} onChange={setValue} />
             <DifferenceTags kinds={match.kinds} />
           </>
         }
@@ -158,7 +203,7 @@ export function InvoiceFormScreen({ navigation, route }) {
       {editedLine ? (
         <LineSheet line={editedLine} onSubmit={updateEditedLine} onClose={() => setEditedLine(null)} />
       ) : null}
-      {discardSheet}
+      {isDiscarding ? <DiscardSheet onDiscard={discardDraft} onClose={() => setIsDiscarding(false)} /> : null}
     </Screen>
   );
 }

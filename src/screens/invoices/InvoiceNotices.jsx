@@ -37,15 +37,11 @@ export function DecisionNotice({ invoice }) {
       <Notice tone="warning" icon="cloud-upload-outline" message={t('invoices.unsent')} />
     ) : null;
   }
+  const params = { name: invoice.decidedByName, time: formatDateTime(invoice.decidedAt) };
+  if (invoice.status === 'withdrawn')
+    return <Notice tone="secondary" icon="undo-variant" message={t('invoices.withdrawnBy', params)} />;
   return invoice.status === 'approved' ? (
-    <Notice
-      tone="success"
-      icon="check-circle-outline"
-      message={t('invoices.approvedBy', {
-        name: invoice.decidedByName,
-        time: formatDateTime(invoice.decidedAt),
-      })}
-    />
+    <Notice tone="success" icon="check-circle-outline" message={t('invoices.approvedBy', params)} />
   ) : (
     <Notice
       tone="danger"

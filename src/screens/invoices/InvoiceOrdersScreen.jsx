@@ -11,7 +11,7 @@ import { ListRow, RowAmount } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { EmptyState, NoResults } from '../../components/States';
-import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
 import { MAX_INVOICE_LINE_COUNT } from '../../domain/invoiceInputs';
 import { suggestInvoiceLines } from '../../domain/invoices';
 import { calculateLineNet, sumMoney } from '../../domain/money';
@@ -35,13 +35,15 @@ function OrderChoice({ order, isSelected, onPress }) {
       leading={<Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} size={26} />}
       title={order.number}
       subtitle={joinDetails(formatDay(order.deliveryDate), order.deliveryNoteNo)}
-      trailing={
-        <RowAmount amount={formatMoney(sumMoney(lineNets, currency))}>
-          {order.status === 'sent' ? <Tag tone="warning" label={t('invoices.undelivered')} /> : null}
-        </RowAmount>
-      }
+      trailing={<RowAmount amount={formatMoney(sumMoney(lineNets, currency))} />}
       onPress={onPress}
-    />
+    >
+      {order.status === 'sent' ? (
+        <Text variant="captionStrong" color="warning">
+          {t('invoices.undelivered')}
+        </Text>
+      ) : null}
+    </ListRow>
   );
 }
 

@@ -16,6 +16,7 @@ const STATUS_ICONS = {
   pending: 'file-clock-outline',
   approved: 'file-check-outline',
   rejected: 'file-cancel-outline',
+  withdrawn: 'file-undo-outline',
 };
 
 function MainDifference({ invoice }) {

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { DocumentFile } from './DocumentFile';
 import { InvoiceDecisionButtons } from './InvoiceDecisionButtons';
 import { DecisionNotice, VarianceNotice } from './InvoiceNotices';
+import { InvoiceWithdrawalButton } from './InvoiceWithdrawalButton';
 import { useInvoiceMatch, useLineSections } from './useInvoiceMatch';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -20,7 +21,12 @@ import { Notice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { PendingResult } from '../../components/States';
 import { Text } from '../../components/Text';
-import { buildCorrectionPayload, canDecideInvoice } from '../../domain/invoices';
+import {
+  buildCorrectionPayload,
+  canDecideInvoice,
+  canWithdrawInvoice,
+  isInvoiceVoid,
+} from '../../domain/invoices';
 import { useDocument, useHasRole } from '../../hooks/useDocuments';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -30,7 +36,7 @@ import { selectInvoiceableOrders } from '../../store/invoices';
 import { selectCurrency, selectMembership, selectRefusedChanges } from '../../store/selectors';
 import { joinDetails } from '../../utils/text';
 
-/** The refused change that recorded or decided the invoice, if there is one. */
+/** The refused change that recorded, decided or withdrew the invoice, if there is one. */
 function useRefusal(invoiceId) {
   return useSelector(selectRefusedChanges).find(
     (change) => change.docId === invoiceId || change.payload?.invoiceId === invoiceId,
@@ -142,12 +148,14 @@ function useInvoiceFooter(invoice, match) {
 
   if (canDecideInvoice(membership, invoice))
     return <InvoiceDecisionButtons invoice={invoice} kinds={match.kinds} />;
-  if (invoice.status !== 'rejected' || !canRecord || !hasUninvoicedOrder) return null;
+  if (!isInvoiceVoid(invoice) || !canRecord || !hasUninvoicedOrder) return null;
   return (
     <Button
       icon="pencil-outline"
       label={t('invoices.correct')}
-      onPress={() => openScreen('InvoiceForm', { payload: buildCorrectionPayload(invoice) })}
+      onPress={() =>
+        openScreen('InvoiceForm', { draftId: invoice.id, payload: buildCorrectionPayload(invoice) })
+      }
     />
   );
 }
@@ -156,6 +164,7 @@ function InvoiceDetails({ invoice, refusal }) {
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
   const currency = useSelector(selectCurrency);
+  const membership = useSelector(selectMembership);
   const match = useInvoiceMatch(invoice);
   const footer = useInvoiceFooter(invoice, match);
   const [filter, setFilter] = useState('differing');
@@ -194,6 +203,7 @@ function InvoiceDetails({ invoice, refusal }) {
           <>
             <TotalsCard invoice={invoice} match={match} />
             <FactsCard invoice={invoice} />
+            {canWithdrawInvoice(membership, invoice) ? <InvoiceWithdrawalButton invoice={invoice} /> : null}
           </>
         }
         refresh={refresh}

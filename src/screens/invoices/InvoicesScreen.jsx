@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { InvoiceDraftNotices } from './InvoiceDraftNotices';
 import { InvoiceExportButton } from './InvoiceExportButton';
 import { InvoiceRow } from './InvoiceRow';
 import { Button } from '../../components/Button';
@@ -131,6 +132,7 @@ export function InvoicesScreen() {
           <>
             {query ? null : <PendingTotalCard invoices={invoices} />}
             <RefusedChangesNotice />
+            <InvoiceDraftNotices />
             {invoices.length > 0 ? (
               <ChipChoice options={options} value={chosenStatus} onChange={setChosenStatus} />
             ) : null}

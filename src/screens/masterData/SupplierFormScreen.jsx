@@ -9,12 +9,7 @@ import { Card, RowCard } from '../../components/Card';
 import { SelectField } from '../../components/forms/SelectField';
 import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import {
-  DecimalField,
-  FieldPair,
-  MultipleChoiceField,
-  RecordTextField,
-} from '../../components/masterData/Fields';
+import { DecimalField, MultipleChoiceField, RecordTextField } from '../../components/masterData/Fields';
 import { supplierSchema } from '../../domain/masterDataInputs';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { selectCurrency, selectOrganisation } from '../../store/selectors';
@@ -27,9 +22,9 @@ const SUPPLIER_LINKS = [
   {
     route: 'CustomerNumbers',
     icon: 'card-account-details-outline',
-    labelKey: 'masterData.supplier.requestNumber',
+    labelKey: 'menu.customerNumbers',
   },
-  { route: 'PunchOutSettings', icon: 'shield-key-outline', labelKey: 'masterData.supplier.shopAccess' },
+  { route: 'PunchOutSettings', icon: 'shield-key-outline', labelKey: 'punchOut.login.title' },
 ];
 
 function DeliveryCard({ control }) {
@@ -48,21 +43,19 @@ function DeliveryCard({ control }) {
           accessibilityLabel: formatWeekday(value, 'EEEE'),
         }))}
       />
-      <FieldPair>
-        <RecordTextField
-          control={control}
-          name="cutOffTime"
-          inputMode="decimal"
-          hint={t('masterData.supplier.cutOffHint')}
-        />
-        <RecordTextField
-          control={control}
-          name="leadTimeDays"
-          inputMode="numeric"
-          selectTextOnFocus
-          hint={t('masterData.supplier.leadTimeHint')}
-        />
-      </FieldPair>
+      <RecordTextField
+        control={control}
+        name="cutOffTime"
+        inputMode="decimal"
+        hint={t('masterData.supplier.cutOffHint')}
+      />
+      <RecordTextField
+        control={control}
+        name="leadTimeDays"
+        inputMode="numeric"
+        selectTextOnFocus
+        hint={t('masterData.supplier.leadTimeHint')}
+      />
       <DecimalField control={control} name="minimumOrderValue" suffix={currency} />
     </Card>
   );

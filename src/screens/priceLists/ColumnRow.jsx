@@ -61,7 +61,7 @@ export function ColumnRow({ field, header, sheet, onChange }) {
   const candidateCount = sheet.candidates[field]?.length ?? 0;
   const question =
     candidateCount > 1
-      ? t('priceLists.columns.several', { number: candidateCount })
+      ? t('priceLists.columns.several', { count: candidateCount })
       : t('priceLists.columns.notFound');
   const isUndecided = header === undefined;
   const settledTone = header ? 'primary' : 'secondary';

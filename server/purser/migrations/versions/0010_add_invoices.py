@@ -52,7 +52,7 @@ def upgrade() -> None:
         "invoices",
         ["supplier_id", "number_key"],
         unique=True,
-        postgresql_where=sa.text("status <> 'rejected'"),
+        postgresql_where=sa.text("status NOT IN ('rejected', 'withdrawn')"),
     )
     op.create_table(
         "invoice_lines",

@@ -2,7 +2,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, case, func, select
 
-from purser.invoices.models import Invoice, InvoiceLine
+from purser.invoices.models import VOID_STATUSES, Invoice, InvoiceLine
 from purser.invoices.resources import INVOICES
 from purser.orders.models import Order, OrderLine
 from purser.organisations.context import MemberContext
@@ -33,7 +33,7 @@ def select_invoice_transactions(context: MemberContext, filters: ReportFilter) -
         Invoice.status,
         select_single_id(Invoice.cost_centre_ids).label("cost_centre_id"),
         select_single_id(Invoice.location_ids).label("location_id"),
-        case((Invoice.status == "rejected", 0), else_=net).label("amount"),
+        case((Invoice.status.in_(VOID_STATUSES), 0), else_=net).label("amount"),
         net.label("net"),
     ).where(
         Invoice.org_id == context.org_id,
