@@ -63,7 +63,7 @@ test('master data', async ({ openPhone, capture }) => {
   await capture(phone, 'article-form-end');
   await phone.tapRow(t('masterData.article.addBarcode'));
   await capture(phone, 'article-form-barcode');
-  await phone.tap(new RegExp(`^(${t('actions.back')}|${t('actions.close')})$`));
+  await goBack(phone);
   await phone.tap(t('actions.save'));
   await goBack(phone);
   await capture(phone, 'master-data');
