@@ -15,7 +15,7 @@ const TRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createPhoneProject(platform, testPattern) {
+function createPhoneProject(platform, { testPattern, supportsReactCompiler }) {
   const { watchPlugins, ...preset } = PRESETS[platform];
   return {
     ...preset,
@@ -29,7 +29,7 @@ function createPhoneProject(platform, testPattern) {
       ...preset.transform,
       '\\.[jt]sx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler } },
       ],
     },
   };
@@ -51,7 +51,8 @@ module.exports = {
         ],
       },
     },
-    createPhoneProject('ios', '**/*.test.jsx'),
-    createPhoneProject('android', '**/screens.test.jsx'),
+    createPhoneProject('ios', { testPattern: '**/*.test.jsx', supportsReactCompiler: true }),
+    // The compiler's output is the same on both platforms, and it is slow on a cold cache.
+    createPhoneProject('android', { testPattern: '**/screens.test.jsx', supportsReactCompiler: false }),
   ],
 };

@@ -14,6 +14,7 @@ function createMemoryFiles() {
   return {
     findFile: async (path) => (contents.has(path) ? path : null),
     writeFile: async (path, content) => contents.set(path, content) && path,
+    deleteFile: async (path) => void contents.delete(path),
     async createUploadForm(uri) {
       const form = new FormData();
       form.append('file', new Blob([contents.get(uri)]), 'upload');

@@ -43,6 +43,7 @@ export function createTestServices(backend) {
       findFile: async (path) => (storedFiles.has(path) ? `memory://${path}` : null),
       writeFile,
       copyFile: (sourceUri, path) => writeFile(path, sourceUri),
+      deleteFile: async (path) => void storedFiles.delete(path),
       createUploadForm: async (uri) => ({ uri }),
       shareContent: async () => {},
     },

@@ -5,9 +5,9 @@ import { DiscardSheet } from '../components/ConfirmSheet';
 
 /**
  * Asks before a screen with unsaved input is left. Render `discardSheet`, and call `allowLeaving()` after
- * saving, before navigating away.
+ * saving, before navigating away. `onDiscard` runs when the user confirms.
  */
-export function useDiscardGuard(isDirty) {
+export function useDiscardGuard(isDirty, { onDiscard } = {}) {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
@@ -22,7 +22,10 @@ export function useDiscardGuard(isDirty) {
     },
     discardSheet: blockedAction ? (
       <DiscardSheet
-        onDiscard={() => navigation.dispatch(blockedAction)}
+        onDiscard={() => {
+          onDiscard?.();
+          navigation.dispatch(blockedAction);
+        }}
         onClose={() => setBlockedAction(null)}
       />
     ) : null,

@@ -2,6 +2,7 @@ import { differenceInMinutes, format as formatWithPattern, parseISO } from 'date
 import { createContext, use } from 'react';
 
 import { LANGUAGES } from './languages';
+import { BUILT_IN_UNITS } from '../domain/masterData';
 import { getDecimalPlaces } from '../domain/money';
 import { calculateBasePrice } from '../domain/prices';
 import { convertToLocalTime, getDatePart, getTimePart, shiftDate } from '../utils/dates';
@@ -9,7 +10,6 @@ import { bindQuantities } from '../utils/text';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-const BUILT_IN_UNITS = ['piece', 'kg', 'l'];
 
 /** Decimal strings become numbers only here, for display; a double holds their digits exactly enough. */
 function createNumberFormats(language, currency) {

@@ -67,7 +67,7 @@ export function DashboardTiles() {
         icon="tag-arrow-up-outline"
         tone="info"
         count={priceChanges.data?.count}
-        label={t('menu.priceChanges')}
+        label={t('dashboard.priceChanges')}
         onPress={() => openScreen('PriceChanges')}
       />
     </Row>

@@ -11,7 +11,7 @@ import { useFormat } from '../../i18n/format';
 import { selectCartLineCount, selectCartSummary } from '../../store/cart';
 import { selectDueOrders } from '../../store/orders';
 import { groupBy } from '../../utils/collections';
-import { joinDetails } from '../../utils/text';
+import { bindQuantities, joinDetails } from '../../utils/text';
 import { selectWaitingApprovals } from '../approvals/approvalTypes';
 
 function Headline({ eyebrow, figure, caption, actionLabel, onPress }) {
@@ -64,7 +64,9 @@ function ApprovalsHeadline() {
     <Headline
       eyebrow={t('dashboard.toDecide')}
       figure={t('approvals.waitingCount', { count: entries.length })}
-      caption={entries.length > 0 ? joinDetails(...typeCounts) : t('approvals.emptyTitle')}
+      caption={
+        entries.length > 0 ? joinDetails(...typeCounts.map(bindQuantities)) : t('approvals.emptyTitle')
+      }
       actionLabel={t('actions.review')}
       onPress={() => openScreen('Approvals')}
     />

@@ -27,6 +27,8 @@ import {
 import { discardChange, retryChange } from '../../store/sync/queueThunks';
 import { joinDetails } from '../../utils/text';
 
+const DECISION_TEXT_KEYS = { approve: 'approvals.approve', reject: 'approvals.reject' };
+
 function RefusalActions({ change }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
@@ -74,6 +76,7 @@ function ChangeCard({ change }) {
   const getDocument = useSelector(selectDocumentGetter);
   const isWaiting = useSelector(selectWaitingChanges).has(change);
   const { icon, tone } = getChangeLook(change);
+  const decisionKey = DECISION_TEXT_KEYS[change.payload?.decision];
   const text = getChangeText(change);
 
   return (
@@ -83,7 +86,11 @@ function ChangeCard({ change }) {
         <Column grow>
           <Text variant="label">{t(`changes.${change.entity}.${change.op}`)}</Text>
           <Text variant="caption" color="secondary">
-            {joinDetails(getChangeSubject(change, getDocument), formatDateTime(change.createdAt))}
+            {joinDetails(
+              decisionKey && t(decisionKey),
+              getChangeSubject(change, getDocument),
+              formatDateTime(change.createdAt),
+            )}
           </Text>
         </Column>
       </Row>
