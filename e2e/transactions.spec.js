@@ -34,7 +34,7 @@ test('the exported orders of a slice add up to the spend shown, to the cent', as
   const { data } = Papa.parse(await readFile(file.path, 'utf8'), { header: true });
   const cents = data
     .filter((row) => row.Type === 'Order')
-    .reduce((sum, row) => sum + Math.round(row['Counted, net (EUR)'] * 100), 0);
+    .reduce((sum, row) => sum + Math.round(row['Included, net (EUR)'] * 100), 0);
   const expected = new Intl.NumberFormat('en', { style: 'currency', currency: 'EUR' }).format(cents / 100);
   await expect(phone.findText('Spend by delivery date, net').locator('..')).toContainText(expected);
 });
