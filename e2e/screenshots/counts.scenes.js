@@ -90,7 +90,7 @@ test('a first count', async ({ openPhone, capture }) => {
   await capture(phone, 'scan-and-go-denied');
 });
 
-test('a recount with late entries', async ({ hotel, openPhone, capture }) => {
+test('a recount with late entries', async ({ server, hotel, openPhone, capture }) => {
   const count = await hotel.admin.post('/inventory-counts', {
     locationId: hotel.location.id,
     hidesExpected: true,
@@ -100,6 +100,8 @@ test('a recount with late entries', async ({ hotel, openPhone, capture }) => {
     piecesPerPack: 12,
   });
   await hotel.admin.post('/count-entries', { countId: count.id, articleId: article.id, quantity: '1503' });
+  const otherPhone = await signInClient(server, 'store@harbour.example');
+  await otherPhone.post('/count-entries', { countId: count.id, articleId: article.id, quantity: '5' });
   const phone = await openPhone('store@harbour.example');
   const { t } = phone;
   await phone.setOffline(true);

@@ -78,6 +78,11 @@ test('fill to par and a transfer request', async ({ server, openPhone, capture }
   await phone.scan('4006381333931');
   await capture(phone, 'transfer-scan-unknown');
   await phone.tap(t('actions.done'));
+  await phone.page.reload();
+  await phone.openFromMore(t('menu.transfers'));
+  await phone.tap(t('transfers.request'));
+  await phone.expectText(t('stock.lines.restored'));
+  await capture(phone, 'transfer-form-restored');
   await phone.tap(t('transfers.request'));
   await capture(phone, 'transfer-requested');
   await phone.tap(t('transfers.cancel'));
