@@ -33,7 +33,8 @@ export function StockFields({ control, name, label, article, autoFocus = false }
         control={control}
         name={`${name}.${part}`}
         aria-label={`${label}, ${unit}`}
-        suffix={unit}
+        // Two fields in a row leave no room for a suffix.
+        {...(hasCases(article) ? { label: t(`stock.fields.${part}`) } : { suffix: unit })}
         inputMode="decimal"
         selectTextOnFocus
         autoFocus={autoFocus && isFirst}
@@ -43,9 +44,7 @@ export function StockFields({ control, name, label, article, autoFocus = false }
 
   return (
     <Column gap="xs">
-      <Text variant="captionStrong" color="secondary">
-        {label}
-      </Text>
+      <Text variant="label">{label}</Text>
       <Row gap="sm" align="flex-start">
         {hasCases(article) ? renderField('packs', t('stock.units.cases'), true) : null}
         {renderField(
