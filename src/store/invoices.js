@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { deleteKeptFiles } from './attachments';
 import { selectOrders } from './orders';
-import { selectDocuments, selectMembership } from './selectors';
+import { selectChanges, selectDocuments, selectMembership } from './selectors';
 import { canDecideInvoice, isInvoiceable } from '../domain/invoices';
 import { sortBy } from '../utils/collections';
 import { memoizeByObject } from '../utils/memoize';
@@ -34,11 +34,13 @@ export const selectInvoiceDrafts = (state) => selectDraft(state, DRAFT_KEY) ?? N
 export const saveInvoiceDraft = (draftId, draft) => (dispatch, getState) =>
   dispatch(saveDraft(DRAFT_KEY, { ...selectInvoiceDrafts(getState()), [draftId]: draft }));
 
-/** Also deletes the draft's file, unless its upload is queued. */
+/** Also deletes the draft's file, unless a queued change refers to it. */
 export const removeInvoiceDraft = (draftId) => async (dispatch, getState) => {
   const { [draftId]: draft, ...otherDrafts } = selectInvoiceDrafts(getState());
   await dispatch(saveDraft(DRAFT_KEY, otherDrafts));
-  if (draft?.payload.fileUrl) await dispatch(deleteKeptFiles([draft.payload.fileUrl]));
+  const fileUrl = draft?.payload.fileUrl;
+  const isQueued = selectChanges(getState()).some((change) => change.payload?.fileUrl === fileUrl);
+  if (fileUrl && !isQueued) await dispatch(deleteKeptFiles([fileUrl]));
 };
 
 /** Resolves to the invoice's id. The same write drops the refused change `replacedChangeId`, if there is one. */

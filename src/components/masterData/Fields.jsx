@@ -3,12 +3,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { spacing } from '../../theme';
 import { toggleItem } from '../../utils/collections';
 import { Chip } from '../Chip';
-import { SwitchRow } from '../forms/SwitchRow';
 import { FieldFrame, TextField } from '../forms/TextField';
-import { Row } from '../Layout';
 import { SegmentedTabs } from '../SegmentedTabs';
 
 /** A `TextField` labelled by its field's name. */
@@ -19,19 +17,6 @@ export function RecordTextField({ name, ...props }) {
 
 export function DecimalField(props) {
   return <RecordTextField inputMode="decimal" selectTextOnFocus {...props} />;
-}
-
-export function SwitchField({ control, name, label, detail }) {
-  const { t } = useTranslation();
-  const { field } = useController({ control, name });
-  return (
-    <SwitchRow
-      label={label ?? t(`masterData.fields.${name}`)}
-      detail={detail}
-      value={field.value}
-      onChange={field.onChange}
-    />
-  );
 }
 
 /** One of two or three `options`, which are `{ value, label }`. */
@@ -73,17 +58,6 @@ export function MultipleChoiceField({ control, name, hint, allLabel, options }) 
   );
 }
 
-/** Two fields side by side, or stacked where they do not fit. */
-export function FieldPair({ children: [first, second] }) {
-  return (
-    <Row wrap align="flex-start">
-      <View style={styles.half}>{first}</View>
-      <View style={styles.half}>{second}</View>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  half: { flexGrow: 1, flexBasis: 3 * TOUCH_TARGET_SIZE },
 });

@@ -1,26 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Big from 'big.js';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
+import { FieldPair } from '../../components/forms/FieldPair';
 import { FormSheet, InputSheet } from '../../components/forms/FormSheet';
-import { SwitchRow } from '../../components/forms/SwitchRow';
+import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
-import { Column, Row } from '../../components/Layout';
 import { allowEmpty } from '../../domain/inputs';
 import { createAmountSchema, createChargeSchema, invoiceLineSchema } from '../../domain/invoiceInputs';
 import { useFormat } from '../../i18n/format';
 import { selectCurrency, selectOrganisation } from '../../store/selectors';
 
-function DecimalField(props) {
-  return (
-    <Column grow>
-      <TextField inputMode="decimal" selectTextOnFocus {...props} />
-    </Column>
-  );
-}
+const DECIMAL_INPUT = { inputMode: 'decimal', selectTextOnFocus: true };
 
 export function LineSheet({ line, onSubmit, onClose }) {
   const { t } = useTranslation();
@@ -37,20 +31,22 @@ export function LineSheet({ line, onSubmit, onClose }) {
       onSubmit={onSubmit}
       onClose={onClose}
     >
-      <Row align="flex-start">
-        <DecimalField
+      <FieldPair>
+        <TextField
+          {...DECIMAL_INPUT}
           control={form.control}
           name="quantity"
           label={t('quantity.label')}
           hint={`${t('invoices.received')}: ${formatNumber(line.receivedQty)}`}
         />
-        <DecimalField
+        <TextField
+          {...DECIMAL_INPUT}
           control={form.control}
           name="unitPrice"
           label={t('nouns.price')}
           hint={`${t('invoices.ordered')}: ${formatUnitPrice(line.orderedUnitPrice)}`}
         />
-      </Row>
+      </FieldPair>
     </FormSheet>
   );
 }
@@ -69,7 +65,6 @@ export function ChargeSheet({ charge, onSubmit, onRemove, onClose }) {
     },
     resolver: zodResolver(createChargeSchema(currency)),
   });
-  const { field: creditField } = useController({ control: form.control, name: 'isCredit' });
 
   return (
     <FormSheet
@@ -85,15 +80,27 @@ export function ChargeSheet({ charge, onSubmit, onRemove, onClose }) {
         label={t('invoices.charge.name')}
         placeholder={t('invoices.charge.example')}
       />
-      <Row align="flex-start">
-        <DecimalField control={form.control} name="amount" label={t('totals.net')} suffix={currency} />
-        <DecimalField control={form.control} name="taxRate" label={t('nouns.taxRate')} suffix="%" />
-      </Row>
-      <SwitchRow
+      <FieldPair>
+        <TextField
+          {...DECIMAL_INPUT}
+          control={form.control}
+          name="amount"
+          label={t('totals.net')}
+          suffix={currency}
+        />
+        <TextField
+          {...DECIMAL_INPUT}
+          control={form.control}
+          name="taxRate"
+          label={t('nouns.taxRate')}
+          suffix="%"
+        />
+      </FieldPair>
+      <SwitchField
+        control={form.control}
+        name="isCredit"
         label={t('invoices.charge.isCredit')}
         detail={t('invoices.charge.isCreditDetail')}
-        value={creditField.value}
-        onChange={creditField.onChange}
       />
       {charge ? (
         <Button compact variant="danger" label={t('invoices.charge.remove')} onPress={onRemove} />
@@ -114,7 +121,7 @@ export function TaxSheet({ tax, calculatedTax, onSubmit, onClose }) {
       label={t('invoices.taxOnInvoice')}
       schema={allowEmpty(createAmountSchema(currency))}
       initialValue={formatInput(tax)}
-      inputProps={{ inputMode: 'decimal', selectTextOnFocus: true, suffix: currency }}
+      inputProps={{ ...DECIMAL_INPUT, suffix: currency }}
       submitLabel={t('actions.done')}
       onSubmit={onSubmit}
       onClose={onClose}

@@ -10,14 +10,10 @@ import { ActiveCard, RecordForm } from './RecordForm';
 import { SupplierField } from './SupplierField';
 import { useSelectableRecords } from './useRecordOptions';
 import { Card, RowCard } from '../../components/Card';
+import { FieldPair } from '../../components/forms/FieldPair';
 import { SelectField } from '../../components/forms/SelectField';
-import {
-  DecimalField,
-  FieldPair,
-  RecordTextField,
-  SegmentedField,
-  SwitchField,
-} from '../../components/masterData/Fields';
+import { SwitchField } from '../../components/forms/SwitchField';
+import { DecimalField, RecordTextField, SegmentedField } from '../../components/masterData/Fields';
 import { getCategoryIcon } from '../../config/categoryIcons';
 import { listBarcodeEntries, splitPrices } from '../../domain/articleEdits';
 import { BUILT_IN_UNITS } from '../../domain/masterData';
@@ -57,7 +53,12 @@ function PackCard({ control }) {
         hint={t('masterData.article.piecesHint')}
       />
       <RecordTextField control={control} name="packLabel" hint={t('masterData.article.packLabelHint')} />
-      <SwitchField control={control} name="soldByWeight" detail={t('masterData.article.soldByWeightHint')} />
+      <SwitchField
+        control={control}
+        name="soldByWeight"
+        label={t('masterData.fields.soldByWeight')}
+        detail={t('masterData.article.soldByWeightHint')}
+      />
     </Card>
   );
 }

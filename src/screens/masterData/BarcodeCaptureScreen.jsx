@@ -2,9 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { Button } from '../../components/Button';
-import { Scanner, TypeCodeSheet } from '../../components/scanning/Scanner';
-import { Screen } from '../../components/Screen';
+import { ScannerLayout } from '../../components/scanning/ScannerLayout';
 import { Sheet } from '../../components/Sheet';
 import { useServices } from '../../config/services';
 import { getAssignableCode, parseBarcode } from '../../domain/barcode';
@@ -18,7 +16,6 @@ export function BarcodeCaptureScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const dispatch = useDispatch();
-  const [isTyping, setIsTyping] = useState(false);
   // `{ code, holder }`: a scan that needs the user's attention. `holder` is another article that has the code.
   const [heldScan, setHeldScan] = useState(null);
   // The camera reports a code several times before the screen has changed.
@@ -45,24 +42,12 @@ export function BarcodeCaptureScreen({ navigation, route }) {
   }
 
   return (
-    <Screen
-      topColor="camera"
-      footer={
-        <Button
-          variant="outline"
-          icon="keyboard-outline"
-          label={t('scan.typeCode')}
-          onPress={() => setIsTyping(true)}
-        />
-      }
+    <ScannerLayout
+      title={t('masterData.article.addBarcode')}
+      subtitle={article.name || t('scan.hint')}
+      isPaused={heldScan !== null}
+      onScan={handleScan}
     >
-      <Scanner
-        title={t('masterData.article.addBarcode')}
-        subtitle={article.name || t('scan.hint')}
-        isPaused={isTyping || heldScan !== null}
-        onScan={handleScan}
-      />
-      {isTyping ? <TypeCodeSheet onScan={handleScan} onClose={() => setIsTyping(false)} /> : null}
       {heldScan?.holder ? (
         <Sheet
           title={t('barcodes.usedTitle')}
@@ -79,6 +64,6 @@ export function BarcodeCaptureScreen({ navigation, route }) {
           onClose={() => setHeldScan(null)}
         />
       ) : null}
-    </Screen>
+    </ScannerLayout>
   );
 }

@@ -8,8 +8,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { useFeedback } from '../../components/Feedback';
+import { SwitchField } from '../../components/forms/SwitchField';
 import { Header } from '../../components/Header';
-import { SwitchField } from '../../components/masterData/Fields';
 import { Notice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { MASTER_ENTITY_SCREENS } from '../../config/masterEntities';
@@ -139,7 +139,12 @@ export function ActiveCard({ entity, control }) {
   const { t } = useTranslation();
   return (
     <RowCard>
-      <SwitchField control={control} name="active" detail={t(`masterData.entities.${entity}.activeHint`)} />
+      <SwitchField
+        control={control}
+        name="active"
+        label={t('masterData.fields.active')}
+        detail={t(`masterData.entities.${entity}.activeHint`)}
+      />
     </RowCard>
   );
 }

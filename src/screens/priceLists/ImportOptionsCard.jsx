@@ -1,11 +1,10 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/forms/DateField';
-import { SwitchRow } from '../../components/forms/SwitchRow';
+import { SwitchField } from '../../components/forms/SwitchField';
 import { Column, Divider } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { selectToday } from '../../store/selectors';
@@ -14,7 +13,6 @@ import { selectToday } from '../../store/selectors';
 export function ImportOptionsCard({ control, preview, onShowMissing }) {
   const { t } = useTranslation();
   const today = useSelector(selectToday);
-  const { field } = useController({ control, name: 'deactivateMissing' });
   const { counts, newCategoryCount, validFrom } = preview;
 
   return (
@@ -34,11 +32,11 @@ export function ImportOptionsCard({ control, preview, onShowMissing }) {
       {counts.missing > 0 ? (
         <Column>
           <Divider />
-          <SwitchRow
+          <SwitchField
+            control={control}
+            name="deactivateMissing"
             label={t('priceLists.review.deactivate', { count: counts.missing })}
             detail={t('priceLists.review.deactivateDetail')}
-            value={field.value}
-            onChange={field.onChange}
           />
           <Button variant="soft" compact label={t('priceLists.review.showMissing')} onPress={onShowMissing} />
         </Column>

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SelectField } from '../../components/forms/SelectField';
-import { SwitchRow } from '../../components/forms/SwitchRow';
+import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
@@ -29,11 +29,11 @@ const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false, autoComplet
 
 function CredentialsCard({ control, hasPassword }) {
   const { t } = useTranslation();
-  const { field: removal } = useController({ control, name: 'removesPassword' });
+  const removesPassword = useWatch({ control, name: 'removesPassword' });
   return (
     <Card title={t('punchOut.login.credentials')}>
       <TextField control={control} name="username" label={t('punchOut.login.username')} {...VERBATIM_INPUT} />
-      {removal.value ? null : (
+      {removesPassword ? null : (
         <TextField
           control={control}
           name="password"
@@ -44,11 +44,7 @@ function CredentialsCard({ control, hasPassword }) {
         />
       )}
       {hasPassword ? (
-        <SwitchRow
-          label={t('punchOut.login.removePassword')}
-          value={removal.value}
-          onChange={removal.onChange}
-        />
+        <SwitchField control={control} name="removesPassword" label={t('punchOut.login.removePassword')} />
       ) : null}
     </Card>
   );
