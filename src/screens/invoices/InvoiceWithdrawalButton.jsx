@@ -21,7 +21,7 @@ export function InvoiceWithdrawalButton({ invoice }) {
       />
       {isConfirming ? (
         <ConfirmSheet
-          title={t('invoices.withdrawal.title', { number: invoice.number })}
+          title={t('invoices.withdrawal.title')}
           message={t('invoices.withdrawal.message')}
           confirmLabel={t('invoices.withdrawal.confirm')}
           onConfirm={() => runAction(withdrawInvoice(invoice.id), { message: t('invoices.withdrawal.done') })}
