@@ -14,7 +14,8 @@ import { Text } from './Text';
 
 const ENTERING_MILLISECONDS = 180;
 
-const SheetRegistryContext = createContext(null);
+// A portal's content is outside the provider. A sheet within a sheet needs no registration of its own.
+const SheetRegistryContext = createContext(() => {});
 
 /** Hides `children` from screen readers while a sheet covers them. Paper's modal hides only its own siblings. */
 export function SheetHost({ children }) {
