@@ -22,4 +22,9 @@ export const COUNT_STATUS_TONES = {
   cancelled: 'secondary',
 };
 
-export const INVOICE_STATUS_TONES = { pending: 'accent', approved: 'success', rejected: 'danger' };
+export const INVOICE_STATUS_TONES = {
+  pending: 'accent',
+  approved: 'success',
+  rejected: 'danger',
+  withdrawn: 'secondary',
+};

@@ -10,6 +10,7 @@ import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useFormat } from '../../i18n/format';
 import { joinDetails } from '../../utils/text';
+import { InvoiceDifferenceTag } from '../invoices/InvoiceDifferenceTag';
 
 export function getStatusKey(transaction) {
   return `${TRANSACTION_TYPES[transaction.type].statusKeyPrefix}.${transaction.status}`;
@@ -23,6 +24,7 @@ export function TransactionRow({ transaction }) {
   const isNarrow = useIsNarrow();
   const { type, id, number, title, status, amount, net } = transaction;
   const { icon, tone, statusTones } = TRANSACTION_TYPES[type];
+  const statusTag = <Tag tone={statusTones[status]} label={t(getStatusKey(transaction))} />;
 
   return (
     <ListRow
@@ -34,7 +36,7 @@ export function TransactionRow({ transaction }) {
       )}
       trailing={
         <RowAmount amount={formatMoney(amount)} color={isSameAmount(amount, 0) ? 'secondary' : 'text'}>
-          <Tag tone={statusTones[status]} label={t(getStatusKey(transaction))} />
+          {type === 'invoice' ? <InvoiceDifferenceTag invoiceId={id} fallback={statusTag} /> : statusTag}
         </RowAmount>
       }
       onPress={() => openScreen(...getDocumentRoute(type, id))}
