@@ -4,15 +4,15 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Text, any_, bindparam, cast, func, select
+from sqlalchemy import Date, Text, Uuid, any_, bindparam, cast, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from purser.catalogue.models import Article, Barcode, Price
 from purser.catalogue.prices import build_unexpired_filter
 from purser.catalogue.schemas import ArticleDocument
-from purser.core.database import IdArray
 from purser.organisations.context import MemberContext
 
-IS_REQUESTED = Article.id == any_(bindparam("ids", type_=IdArray))
+IS_REQUESTED = Article.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
 
 # Ids and decimals are read as text, which saves building objects only to serialise them again.
 SELECT_ARTICLES = (
@@ -51,7 +51,7 @@ SELECT_PRICES = (
 )
 SELECT_BARCODES = (
     select(cast(Barcode.article_id, Text), Barcode.code, Barcode.piece_count)
-    .where(Barcode.article_id == any_(bindparam("ids", type_=IdArray)))
+    .where(Barcode.article_id == any_(bindparam("ids", type_=ARRAY(Uuid))))
     .order_by(Barcode.piece_count, Barcode.code)
 )
 

@@ -10,18 +10,14 @@ from typing import Any, ClassVar
 from uuid import UUID
 
 from sqlalchemy import (
-    BindParameter,
     ColumnElement,
     DateTime,
-    Dialect,
     Engine,
     MetaData,
     SQLColumnExpression,
     Text,
-    TypeDecorator,
     Uuid,
     any_,
-    cast,
     create_engine,
     literal,
     make_url,
@@ -109,19 +105,6 @@ def run_callback(callback: Callable[[], object]) -> None:
         logger.warning("After-commit callback failed: %r", error)
 
 
-class IdArray(TypeDecorator[Iterable[UUID]]):
-    """A `uuid[]` parameter, sent as one string because psycopg escapes a list's elements one by one."""
-
-    impl = Text
-    cache_ok = True
-
-    def process_bind_param(self, value: Iterable[UUID] | None, _dialect: Dialect) -> str:
-        return "{" + ",".join([record_id.hex for record_id in value or ()]) + "}"
-
-    def bind_expression(self, parameter: BindParameter[Any]) -> ColumnElement[Any]:
-        return cast(parameter, ARRAY(Uuid))
-
-
 def match_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """`column IN ids` with one array parameter, so that the statement is the same for any number of ids."""
-    return column == any_(literal(list(ids), IdArray))
+    return column == any_(literal(list(ids), ARRAY(Uuid)))

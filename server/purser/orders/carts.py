@@ -3,10 +3,10 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from purser.catalogue.models import Article, Supplier
-from purser.core.database import IdArray
 from purser.core.errors import NotFoundError
 from purser.orders.models import Cart, OrderLine
 from purser.orders.schemas import CartUpdate
@@ -16,7 +16,7 @@ from purser.organisations.records import find_record, get_record, require_record
 from purser.punch_out.items import get_shop_items_by_id
 
 SELECT_ORDERED_LINE_IDS = select(OrderLine.id).where(
-    OrderLine.id == any_(bindparam("line_ids", type_=IdArray))
+    OrderLine.id == any_(bindparam("line_ids", type_=ARRAY(Uuid)))
 )
 
 

@@ -3,11 +3,11 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, RowMapping, any_, bindparam, select
+from sqlalchemy import Date, RowMapping, Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from purser.catalogue.models import Article
 from purser.catalogue.prices import select_price_on
-from purser.core.database import IdArray
 from purser.core.errors import NotFoundError
 from purser.orders.errors import ArticleInactiveError, ArticleSupplierMismatchError, ArticleUnpricedError
 from purser.orders.lines import NewLine
@@ -28,7 +28,7 @@ SELECT_PRICED_ARTICLES = select(
     Article.active,
     *(Article.__table__.c[name] for name in SNAPSHOT_COLUMNS),
     select_price_on(bindparam("today", type_=Date)).label("unit_price"),
-).where(Article.id == any_(bindparam("ids", type_=IdArray)), Article.org_id == bindparam("org_id"))
+).where(Article.id == any_(bindparam("ids", type_=ARRAY(Uuid))), Article.org_id == bindparam("org_id"))
 
 # The `NewLine` values that come from an article or a shop item, by column name.
 Snapshot = dict[str, Any]

@@ -11,12 +11,13 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Row, any_, bindparam, select
+from sqlalchemy import Row, Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from purser.catalogue.models import Article
 from purser.catalogue.prices import select_price_on
 from purser.core.bulk_inserts import build_bulk_insert, insert_rows
-from purser.core.database import IdArray, match_ids
+from purser.core.database import match_ids
 from purser.core.money import round_money
 from purser.organisations.context import TenantContext, WriteContext
 from purser.organisations.models import TenantRecord
@@ -78,7 +79,7 @@ UPSERT_LEVELS = INSERT_LEVELS.on_conflict_do_update(
         for name in ("quantity", "average_cost", "counted_at", "sync_version", "updated_at")
     },
 )
-ARTICLE_IDS = any_(bindparam("article_ids", type_=IdArray))
+ARTICLE_IDS = any_(bindparam("article_ids", type_=ARRAY(Uuid)))
 SELECT_LEVELS = select(*(getattr(StockLevel, field.name) for field in fields(LevelState))).where(
     StockLevel.org_id == bindparam("org_id"), StockLevel.article_id == ARTICLE_IDS
 )
