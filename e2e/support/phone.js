@@ -28,12 +28,13 @@ export class Phone {
   }
 
   async tap(name, role = 'button') {
-    // Retries, because a sheet may still be opening or closing.
+    let control;
+    // Retries, because a sheet may still be opening or closing. Only a trial, so that no tap is repeated.
     await expect(async () => {
-      await this.findControl(name, role, await this.getActiveArea())
-        .first()
-        .click({ timeout: 1500 });
+      control = this.findControl(name, role, await this.getActiveArea()).first();
+      await control.click({ trial: true, timeout: 1500 });
     }, `tap ${role} ${name}`).toPass({ timeout: 15_000 });
+    await control.click();
     this.tapCount += 1;
   }
 
