@@ -242,6 +242,20 @@ test('a withdrawn invoice is recorded again under its number', async ({ hotel, s
   await expect.poll(listOutcomes).toEqual(['pending R-77', 'withdrawn R-77']);
 });
 
+test('Transactions marks an invoice whose price differs', async ({ hotel, server, openPhone }) => {
+  const { supplier } = await startInvoice(hotel, server, openPhone);
+  await supplier.tapRow('Butter');
+  await supplier.fill('Price', '35');
+  await supplier.tap('Done');
+  await supplier.tap('Submit for approval');
+  await supplier.expectText('Pending');
+
+  const approver = await openPhone(APPROVER);
+  await approver.openFromMore('Transactions');
+
+  await expect(approver.findControl(/Invoice R-77.*Price differs/)).toBeVisible();
+});
+
 test('an invoice recorded offline under a used number is refused, and marked once renumbered', async ({
   hotel,
   server,
