@@ -130,4 +130,6 @@ def list_variance_lines(
     )
     lines = (statement.where(count_lines.c.kind == query.kind) if query.kind else statement).subquery()
     rows, next_cursor = load_line_page(context, lines, func.abs(lines.c.value), query)
-    return Page(items=[schemas.VarianceLine.model_validate(row._asdict()) for row in rows], next_cursor=next_cursor)
+    return Page(
+        items=[schemas.VarianceLine.model_validate(row._asdict()) for row in rows], next_cursor=next_cursor
+    )
