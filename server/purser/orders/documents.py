@@ -2,24 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
-from sqlalchemy.orm import lazyload
+from sqlalchemy import ColumnElement
 
-from purser.core.errors import NotFoundError
 from purser.orders.models import Order
 from purser.orders.schemas import OrderDocument
 from purser.organisations.context import MemberContext
+from purser.organisations.records import get_matching_record
 
 # A supplier user sees only the events of these two sets. Approval and its reasons are internal to the hotel.
 SHARED_EVENT_KINDS = frozenset({"sent", "confirmed", "deliveryNoteAdded", "deliveryNoteRemoved", "closed"})
 # Of these, the comment and the details are internal.
 REDACTED_EVENT_KINDS = frozenset({"nothingReceived", "partlyReceived", "received", "receiptReversed"})
-
-SELECT_ORDER = (
-    select(Order)
-    .where(Order.id == bindparam("id"), Order.org_id == bindparam("org_id"))
-    .options(lazyload("*"))
-)
 
 
 def build_order_filter(context: MemberContext) -> ColumnElement[bool]:
@@ -29,12 +22,7 @@ def build_order_filter(context: MemberContext) -> ColumnElement[bool]:
 
 
 def get_visible_order(context: MemberContext, order_id: UUID) -> Order:
-    """Its lines, history and comments load on first access, since most actions need only some of them."""
-    statement = SELECT_ORDER.where(build_order_filter(context))
-    order = context.session.scalar(statement, {"id": order_id, "org_id": context.org_id})
-    if order is None:
-        raise NotFoundError(entity="order", id=str(order_id))
-    return order
+    return get_matching_record(context, Order, order_id, build_order_filter(context))
 
 
 def build_order_document(context: MemberContext, order: Order) -> OrderDocument:

@@ -5,7 +5,6 @@ from uuid import UUID, uuid4
 from purser.core.errors import AlreadyExistsError
 from purser.orders.models import Order, OrderEvent
 from purser.organisations.context import WriteContext
-from purser.organisations.records import is_id_used
 
 
 def add_event(
@@ -21,7 +20,7 @@ def add_event(
 
     `event_id` is the document id of the action; `details` must be JSON values.
     """
-    if event_id and is_id_used(context, OrderEvent, event_id):
+    if event_id and context.session.get(OrderEvent, event_id):
         raise AlreadyExistsError(entity="orderEvent", id=str(event_id))
     order.history.append(
         OrderEvent(

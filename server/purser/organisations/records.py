@@ -1,15 +1,14 @@
 """Tenant-scoped access to rows. Another organisation's row is reported as not found."""
 
 from collections.abc import Iterable, Sequence
-from functools import cache
 from typing import Literal, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel, to_snake
-from sqlalchemy import ColumnElement, Select, bindparam, exists, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
-from purser.core.database import Base, match_ids
+from purser.core.database import match_ids
 from purser.core.errors import AlreadyExistsError, NotFoundError
 from purser.organisations.context import TenantContext
 from purser.organisations.errors import RecordInactiveError
@@ -95,20 +94,8 @@ def has_record(context: TenantContext, model: type[TenantRecord], *conditions: C
     return bool(context.session.scalar(select(exists().where(model.org_id == context.org_id, *conditions))))
 
 
-@cache
-def build_id_lookup(table_name: str) -> Select[UUID]:
-    id_column = Base.metadata.tables[table_name].c.id
-    return select(id_column).where(id_column == bindparam("id"))
-
-
-def is_id_used(context: TenantContext, model: type[Base], record_id: UUID) -> bool:
-    """Whether a stored row of any organisation has `record_id`."""
-    statement = build_id_lookup(model.__tablename__)
-    return context.session.connection().scalar(statement, {"id": record_id}) is not None
-
-
 def require_unused_id(context: TenantContext, model: type[TenantRecord], record_id: UUID) -> None:
-    if is_id_used(context, model, record_id):
+    if context.session.get(model, record_id) is not None:
         raise AlreadyExistsError(entity=get_entity_name(model), id=str(record_id))
 
 

@@ -4,10 +4,10 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Uuid, any_, bindparam, select, union_all
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select, union_all
 
 from purser.catalogue.models import Article
+from purser.core.database import match_ids
 from purser.core.errors import AlreadyExistsError, NotFoundError
 from purser.core.money import calculate_line_net
 from purser.orders.models import Order, OrderLine
@@ -27,11 +27,6 @@ ORDER_LINE_COLUMNS = (
     "sold_by_weight", "storage_class",
 )  # fmt: skip
 
-SELECT_USED_LINE_IDS = union_all(
-    select(GoodsReceiptLine.id).where(GoodsReceiptLine.id == any_(bindparam("line_ids", type_=ARRAY(Uuid)))),
-    select(OrderLine.id).where(OrderLine.id == any_(bindparam("substitute_ids", type_=ARRAY(Uuid)))),
-)
-
 
 def get_outstanding_quantity(line: OrderLine) -> Decimal:
     return calculate_outstanding_quantity(
@@ -40,11 +35,11 @@ def get_outstanding_quantity(line: OrderLine) -> Decimal:
 
 
 def require_unused_line_ids(context: TenantContext, inputs: list[ReceiptLineInput]) -> None:
-    parameters = {
-        "line_ids": [line.id for line in inputs],
-        "substitute_ids": [line.id for line in inputs if line.article_id],
-    }
-    for line_id in context.session.connection().scalars(SELECT_USED_LINE_IDS, parameters):
+    statement = union_all(
+        select(GoodsReceiptLine.id).where(match_ids(GoodsReceiptLine.id, [line.id for line in inputs])),
+        select(OrderLine.id).where(match_ids(OrderLine.id, [line.id for line in inputs if line.article_id])),
+    )
+    for line_id in context.session.connection().scalars(statement):
         raise AlreadyExistsError(entity="goodsReceiptLine", id=str(line_id))
 
 
